@@ -1,0 +1,34 @@
+const shared = {
+  roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/supabase'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^bwip-js/generic$': 'bwip-js/node' },
+};
+
+const inNode = (displayName, testMatch) => ({
+  ...shared,
+  displayName,
+  testMatch,
+  transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+});
+
+const onPhone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/screens/**/*.test.tsx', '<rootDir>/src/device/**/*.test.tsx'],
+  setupFiles: ['<rootDir>/test/screens/setup.js'],
+  transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
+    (pattern) => pattern.replace('(?!(', '(?!(uuid|@shopify/flash-list|'),
+  ),
+});
+
+module.exports = {
+  // The first screen test compiles every route.
+  testTimeout: 180_000,
+  projects: [
+    inNode('unit', ['<rootDir>/{src,dev,supabase,test/simulation}/**/*.test.ts']),
+    inNode('integration', ['<rootDir>/test/integration/**/*.test.ts']),
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};
