@@ -1,0 +1,67 @@
+import {
+  fromBase64,
+  KEY_BYTES,
+  openBox,
+  randomBytes,
+  randomId,
+  sealBox,
+  toBase64,
+  toUtf8,
+  type Bytes,
+  type CryptoSource,
+} from './crypto';
+import { associatedData } from './format';
+import { passphraseCipher, SALT_BYTES } from './passphraseCipher';
+
+/** The random key that encrypts an account's records and photos. `secret` is base64. */
+export type VaultKey = { userId: string; keyId: string; secret: string };
+
+/** What the server keeps so that the passphrase opens the vault on any phone. All base64 but the ids. */
+export type KeyProfile = {
+  userId: string;
+  keyId: string;
+  keySalt: string;
+  keyCheck: string;
+  wrappedKey: string;
+};
+
+const CHECK_VALUE = 'Spendby key check';
+
+export function createVaultKey(source: CryptoSource, userId: string): VaultKey {
+  return { userId, keyId: randomId(source), secret: toBase64(randomBytes(source, KEY_BYTES)) };
+}
+
+/** Protects the vault key with a passphrase, under a new salt. Changing the passphrase is doing this again. */
+export async function wrapVaultKey(
+  source: CryptoSource,
+  key: VaultKey,
+  passphrase: string,
+): Promise<KeyProfile> {
+  const { userId, keyId } = key;
+  const salt = randomBytes(source, SALT_BYTES);
+  const cipher = await passphraseCipher(source, passphrase, salt);
+  const seal = async (purpose: string, plaintext: Bytes): Promise<string> =>
+    toBase64(await sealBox(cipher, plaintext, associatedData(purpose, keyId, userId)));
+  return {
+    userId,
+    keyId,
+    keySalt: toBase64(salt),
+    keyCheck: await seal('key-check', toUtf8(CHECK_VALUE)),
+    wrappedKey: await seal('vault-key', fromBase64(key.secret)),
+  };
+}
+
+/** The check tells a mistyped passphrase from a profile that was damaged on the server. */
+export async function unwrapVaultKey(
+  source: CryptoSource,
+  profile: KeyProfile,
+  passphrase: string,
+): Promise<VaultKey | 'wrong-passphrase' | 'damaged'> {
+  const { userId, keyId } = profile;
+  const cipher = await passphraseCipher(source, passphrase, fromBase64(profile.keySalt));
+  const open = (purpose: string, box: string): Promise<Bytes | null> =>
+    openBox(cipher, fromBase64(box), associatedData(purpose, keyId, userId));
+  const secret = await open('vault-key', profile.wrappedKey);
+  if (secret) return { userId, keyId, secret: toBase64(secret) };
+  return (await open('key-check', profile.keyCheck)) ? 'damaged' : 'wrong-passphrase';
+}
