@@ -1,0 +1,174 @@
+import { ServerError } from '../serverError';
+import { chunk, mapInBatches, type OnProgress } from '../tasks';
+import type { SealedRow } from '../vault/recordCipher';
+import type { Slot } from '../vault/slotStore';
+import type { SlotDraft, Vault } from '../vault/vault';
+import { isSameRow, resolveRow } from './merge';
+import type { Page, Remote } from './remote';
+import { parseSyncNote, type SyncNote } from './syncNote';
+
+const COMPARE_EVERY_MS = 7 * 86_400_000;
+const PUSH_BATCH = 200;
+// Each pass merges the conflicts of the one before. Past this the other phone is still writing, and a retry follows.
+const PUSH_PASSES = 5;
+
+export type RoundOptions = {
+  /** Compare every row with the server's, not only those written since the last pull. */
+  full?: boolean;
+  onDownload?: OnProgress;
+  /** The server had lost, damaged or turned back these records, and this device's copies will replace them. */
+  onRepair?: (ids: string[]) => void;
+};
+
+export type RoundResult = { unreadableIds: string[] };
+
+/** Pulls, merges and pushes once. Rounds of one vault must not overlap; the user's writes may overlap a round. */
+export async function syncOnce(
+  vault: Vault,
+  remote: Remote,
+  options: RoundOptions = {},
+): Promise<RoundResult> {
+  return new SyncRound(vault, remote, options, parseSyncNote(await vault.readSyncNote())).run();
+}
+
+class SyncRound {
+  private readonly unreadable: Set<string>;
+
+  constructor(
+    private readonly vault: Vault,
+    private readonly remote: Remote,
+    private readonly options: RoundOptions,
+    private note: SyncNote,
+  ) {
+    this.unreadable = new Set(note.unreadableIds);
+  }
+
+  async run(): Promise<RoundResult> {
+    if (this.mustCompareAll() || !(await this.pullNewRows())) await this.compareAll();
+    await this.push();
+    await this.remember({});
+    return { unreadableIds: this.note.unreadableIds };
+  }
+
+  private mustCompareAll(): boolean {
+    const { comparedAt } = this.note;
+    return (
+      this.options.full === true ||
+      comparedAt === null ||
+      Math.abs(this.vault.options.now() - comparedAt) > COMPARE_EVERY_MS ||
+      this.vault.damagedIds().some((id) => !this.unreadable.has(id))
+    );
+  }
+
+  /**
+   * Rows only ever move to higher numbers, so the record pulled last must come again, as it was or rewritten.
+   * Returns false when it does not: the server has been restored or emptied.
+   */
+  private async pullNewRows(): Promise<boolean> {
+    const from = this.note.cursor;
+    const { seenIds, cursor } = await this.pull(from?.seq ?? 0);
+    if (from && !seenIds.has(from.id)) return false;
+    await this.remember({ cursor });
+    return true;
+  }
+
+  private async compareAll(): Promise<void> {
+    this.unreadable.clear();
+    const { seenIds, cursor } = await this.pull(0);
+    const isLost = (slot: Slot): boolean => slot.server !== null && !seenIds.has(slot.record.id);
+    const lostIds = this.vault.allSlots().flatMap((slot) => (isLost(slot) ? slot.record.id : []));
+    // Writes that were set aside get another try too: the server's rules may have changed.
+    await this.vault.reconcile(() =>
+      this.vault
+        .allSlots()
+        .filter((slot) => isLost(slot) || slot.refused)
+        .map((slot) => ({ record: slot.record, row: slot.row, server: isLost(slot) ? null : slot.server })),
+    );
+    this.reportRepairs(lostIds);
+    this.vault.damagedIds().forEach((id) => this.unreadable.add(id));
+    await this.remember({ cursor, comparedAt: this.vault.options.now() });
+  }
+
+  private async pull(firstSeq: number): Promise<{ seenIds: Set<string>; cursor: SyncNote['cursor'] }> {
+    const seenIds = new Set<string>();
+    let cursor: SyncNote['cursor'] = null;
+    let fromSeq = firstSeq;
+    let coming: Promise<Page> | null = this.remote.pull(fromSeq);
+    while (coming) {
+      const { rows, total }: Page = await coming;
+      const last = rows.at(-1);
+      if (!last) break;
+      if (last.seq < fromSeq) throw new ServerError('failed');
+      fromSeq = last.seq + 1;
+      // The next page travels while this one is decrypted. Its failure is met at the top of the loop.
+      coming = total > rows.length ? this.remote.pull(fromSeq) : null;
+      coming?.catch(() => undefined);
+      this.options.onDownload?.(seenIds.size, seenIds.size + total);
+      await this.absorb(rows.map(({ seq, ...row }) => row));
+      rows.forEach(({ id }) => seenIds.add(id));
+      cursor = { seq: last.seq, id: last.id };
+    }
+    return { seenIds, cursor };
+  }
+
+  private async absorb(rows: SealedRow[]): Promise<void> {
+    const opened = await mapInBatches(rows, async (row) => {
+      const held = this.vault.slot(row.id);
+      return {
+        row,
+        record: held && isSameRow(held.row, row) ? held.record : await this.vault.cipher.open(row),
+      };
+    });
+    const repairedIds: string[] = [];
+    await this.vault.reconcile(() =>
+      opened.flatMap(({ row, record }) => {
+        const { draft, finding } = resolveRow(this.vault.slot(row.id), row, record);
+        if (finding === 'repaired') repairedIds.push(row.id);
+        if (finding === 'unreadable') this.unreadable.add(row.id);
+        else this.unreadable.delete(row.id);
+        return draft ?? [];
+      }),
+    );
+    this.reportRepairs(repairedIds);
+  }
+
+  private async push(): Promise<void> {
+    for (let pass = 0; ; pass++) {
+      const unsent = this.vault
+        .unsent()
+        .filter(({ refused, record }) => !refused && !this.unreadable.has(record.id));
+      if (unsent.length === 0) return;
+      if (pass === PUSH_PASSES) throw new ServerError('failed');
+      for (const batch of chunk(unsent, PUSH_BATCH)) await this.pushBatch(batch);
+    }
+  }
+
+  private async pushBatch(batch: Slot[]): Promise<void> {
+    const sentRows = new Map(batch.map(({ row }) => [row.id, row]));
+    const outcomes = await this.remote.push(
+      batch.map(({ row, server }) => ({ ...row, baseNonce: server?.nonce ?? null })),
+    );
+    await this.vault.reconcile(() =>
+      outcomes.flatMap(({ id, outcome }): SlotDraft[] => {
+        const [sent, slot] = [sentRows.get(id), this.vault.slot(id)];
+        if (!sent || !slot) return [];
+        // A record edited since it was sent has another nonce, and so still needs uploading.
+        if (outcome === 'stored') return [{ ...slot, server: { nonce: sent.nonce, version: sent.version } }];
+        return outcome === 'refused' && slot.row === sent ? [{ ...slot, refused: true }] : [];
+      }),
+    );
+    await this.absorb(outcomes.flatMap((result) => (result.outcome === 'conflict' ? result.current : [])));
+  }
+
+  private reportRepairs(ids: string[]): void {
+    if (ids.length > 0) this.options.onRepair?.(ids);
+  }
+
+  /** Called after the rows themselves are stored, so that a crash repeats a pull and never skips one. */
+  private async remember(changes: Partial<SyncNote>): Promise<void> {
+    const next = { ...this.note, ...changes, unreadableIds: [...this.unreadable] };
+    if (JSON.stringify(next) !== JSON.stringify(this.note))
+      await this.vault.saveSyncNote(JSON.stringify(next));
+    this.note = next;
+  }
+}
