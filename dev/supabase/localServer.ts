@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { ServerSettings } from '@/lib/supabase/client';
+import { vendorScanFiles } from '../scan/vendor';
 import { findOnPath, ROOT } from '../shell';
 
 export type LocalServer = ServerSettings & {
@@ -52,6 +53,7 @@ export function testStack(): Stack {
 
 /** Starts the stack if it is not running, applies new migrations and keeps its data. */
 export function startServer(stack: Stack): LocalServer {
+  vendorScanFiles(stack[0] === '--workdir' ? stack[1] : ROOT);
   supabase(stack, 'start');
   supabase(stack, 'migration', 'up');
   const status = JSON.parse(supabase(stack, 'status', '-o', 'json')) as Record<string, string | undefined>;
