@@ -12,7 +12,14 @@ export type RecordBody = {
 
 export type VaultRecord = RecordBody & { id: string; version: number; deleted: boolean };
 
-export type RecordEdit = { id: string; kind: string; parent?: string; set: Record<string, unknown> };
+export type RecordEdit = {
+  id: string;
+  kind: string;
+  parent?: string;
+  set: Record<string, unknown>;
+  /** The app chose these values, so any choice by the user on another phone overrules them. */
+  isDefault?: boolean;
+};
 export type RecordChange = RecordEdit | { id: string; remove: true };
 
 export function valuesOf(record: VaultRecord): Record<string, unknown> {
@@ -31,7 +38,7 @@ export function edited(
   const version = (record?.version ?? 0) + 1;
   const changes = Object.entries(edit.set)
     .filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(record?.fields[name]?.[0]))
-    .map(([name, value]): [string, Field] => [name, [value, version, at, writeId]]);
+    .map(([name, value]): [string, Field] => [name, [value, edit.isDefault ? 0 : version, at, writeId]]);
   if (record && changes.length === 0) return null;
   const { id, kind, parent } = record ?? edit;
   return {

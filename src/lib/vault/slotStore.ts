@@ -59,12 +59,13 @@ export class SlotStore {
   /** Stores all of the slots or, as far as the device still allows, none. */
   async save(slots: Slot[], before: ReadonlyMap<string, Slot>): Promise<void> {
     // After a crash no card may stand without its entries: they arrive before it and leave after it.
-    const goesFirst = ({ record }: Slot): boolean => (record.parent === undefined) === record.deleted;
+    const children = slots.filter(({ record }) => record.parent);
+    const parents = slots.filter(({ record }) => !record.parent);
     try {
-      await this.put(slots.filter(goesFirst));
-      await this.put(slots.filter((slot) => !goesFirst(slot)));
+      await this.put(children);
+      await this.put(parents);
     } catch {
-      await this.undo(slots, before).catch(() => undefined);
+      for (const group of [parents, children]) await this.undo(group, before).catch(() => undefined);
       throw new StorageError();
     }
   }

@@ -44,11 +44,10 @@ export class Vault {
     const { slots, damagedIds } = await vault.store.load(cipher);
     slots.forEach((slot) => vault.index(slot));
     damagedIds.forEach((id) => vault.damaged.add(id));
-    // Finishes a delete that a crash cut short. The wallet must open on a full disk too, so a failure can wait.
-    const orphans = slots.filter(
-      ({ record }) => !record.deleted && record.parent && vault.get(record.parent)?.deleted,
+    await vault.deleteOrphans(
+      slots.map(({ record }) => record),
+      'sync',
     );
-    await vault.reconcile(() => orphans).catch(() => undefined);
     return vault;
   }
 
@@ -98,11 +97,7 @@ export class Vault {
           'remove' in change ? current && tombstoneOf(current, at) : edited(current, change, at, writeId);
         if (record) next.set(record.id, record);
       }
-      const drafts = [...next.values()].map((record) => ({
-        record,
-        server: this.slot(record.id)?.server ?? null,
-      }));
-      return this.commit(drafts, 'local', onProgress);
+      return this.commit(this.draftsOf([...next.values()]), 'local', onProgress);
     });
   }
 
@@ -137,7 +132,7 @@ export class Vault {
   private async commit(drafts: SlotDraft[], origin: ChangeOrigin, onProgress?: OnProgress): Promise<void> {
     if (drafts.length === 0) return;
     const slots = await mapInBatches(
-      this.withOrphansDeleted(drafts),
+      drafts,
       async (draft): Promise<Slot> => ({
         ...draft,
         row: draft.row ?? (await this.cipher.seal(draft.record)),
@@ -148,21 +143,20 @@ export class Vault {
     const changed = slots.map(({ record }) => record).filter((record) => record !== this.get(record.id));
     slots.forEach((slot) => this.index(slot));
     this.listeners.forEach((listener) => listener(changed, origin));
+    await this.deleteOrphans(changed, origin);
   }
 
   /** A deletion takes the record's children with it, whichever of them reached this device first. */
-  private withOrphansDeleted(drafts: SlotDraft[]): SlotDraft[] {
-    const next = new Map(drafts.map((draft) => [draft.record.id, draft]));
-    const latest = (id: string): SlotDraft | undefined => next.get(id) ?? this.slot(id);
-    for (const { id, parent } of drafts.flatMap(({ record }) =>
-      record.deleted ? this.childrenOf(record.id) : record,
-    )) {
-      const child = latest(id);
-      if (child && !child.record.deleted && parent && latest(parent)?.record.deleted) {
-        next.set(id, { record: tombstoneOf(child.record, this.options.now()), server: child.server });
-      }
-    }
-    return [...next.values()];
+  private async deleteOrphans(near: VaultRecord[], origin: ChangeOrigin): Promise<void> {
+    const tombstones = [...new Set(near.map(({ id, parent }) => parent ?? id))]
+      .flatMap((id) => (this.get(id)?.deleted ? this.childrenOf(id) : []))
+      .map((orphan) => tombstoneOf(orphan, this.options.now()));
+    // The deletion already stands, so what a crash or a full disk leaves undone can wait for the next opening.
+    await this.commit(this.draftsOf(tombstones), origin).catch(() => undefined);
+  }
+
+  private draftsOf(records: VaultRecord[]): SlotDraft[] {
+    return records.map((record) => ({ record, server: this.slot(record.id)?.server ?? null }));
   }
 
   private index(slot: Slot): void {

@@ -32,5 +32,7 @@ export function readCard(record: VaultRecord, children: VaultRecord[]): Card {
     .map((child) => ({ ...(valuesOf(child).entry as Omit<BalanceEntry, 'id'>), id: child.id }));
   const ledger = foldLedger(entries, values.currency);
   const status = statusOf(values.archived, ledger.balanceMinor);
-  return { ...values, ...code, ...ledger, id: record.id, status, updatedAt: record.updatedAt };
+  // One phone can enter a date while another says that there is none. The date wins, so that it is reminded of.
+  const neverExpires = values.neverExpires && values.expiresOn === null;
+  return { ...values, ...code, ...ledger, id: record.id, neverExpires, status, updatedAt: record.updatedAt };
 }

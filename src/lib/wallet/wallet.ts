@@ -1,6 +1,6 @@
 import type { Card, CardDetails } from '../cards/card';
 import { amountRule, cardRules, checked, entryNoteRule, type CardInput } from '../cards/cardRules';
-import { nextEntryTime, type BalanceEntry, type Ledger } from '../cards/ledger';
+import { foldLedger, nextEntryTime, type BalanceEntry, type Ledger } from '../cards/ledger';
 import { spendRefusal } from '../cards/spending';
 import type { OnProgress } from '../tasks';
 import { UserError } from '../userError';
@@ -36,6 +36,11 @@ export type CardPatch = Partial<CardDetails> & { balanceMinor?: number };
 
 const NO_LEDGER: Ledger = { balanceMinor: null, history: [], needsBalanceCheck: false };
 
+/** In a patch, `undefined` leaves a field alone. Only `null` clears it. */
+function given<T extends object>(patch: T): Partial<T> {
+  return Object.fromEntries(Object.entries(patch).filter(([, value]) => value !== undefined)) as Partial<T>;
+}
+
 /** The cards and preferences in a vault, and every change that can be made to them. */
 export class Wallet {
   snapshot: WalletSnapshot;
@@ -54,7 +59,7 @@ export class Wallet {
     });
   }
 
-  /** Adds all of the cards or none. */
+  /** Adds all of the cards or none. One whose id the wallet already holds stays as it is. */
   async addCards(cards: readonly NewCard[], onProgress?: OnProgress): Promise<void> {
     const plan = (): RecordChange[] => [
       ...cards.flatMap((card) => this.creationOf(card)),
@@ -80,16 +85,17 @@ export class Wallet {
   /** The changes that apply a patch, for callers that write them together with records of their own. */
   revisionOf(id: string, { balanceMinor, ...patch }: CardPatch, note?: string): RecordChange[] {
     const card = this.requireCard(id);
-    const details = checked(cardRules, { ...card, ...patch });
+    const details = checked(cardRules, { ...card, ...given(patch) });
     if (details.expiresOn !== card.expiresOn) details.snoozedUntil = null;
-    const changes: RecordChange[] = [cardEdit(id, details, card.createdAt)];
+    const edit = cardEdit(id, details, card.createdAt);
     if (balanceMinor !== undefined) {
       const kind = card.balanceMinor === null ? 'initial' : 'set';
-      changes.push(entryEdit(id, this.newEntry(card, kind, balanceMinor, details.currency, note)));
-    } else if (details.currency !== card.currency && card.balanceMinor !== null) {
-      throw new UserError(`Enter the balance in ${details.currency}.`);
+      return [edit, entryEdit(id, this.newEntry(card, kind, balanceMinor, details.currency, note))];
     }
-    return changes;
+    // The currency shown is the balance's. Storing it unasked would hide that two phones disagree about it.
+    if (details.currency === card.currency) delete edit.set.currency;
+    else if (card.balanceMinor !== null) throw new UserError(`Enter the balance in ${details.currency}.`);
+    return [edit];
   }
 
   setBalance(id: string, balanceMinor: number, note?: string): Promise<void> {
@@ -105,8 +111,18 @@ export class Wallet {
     });
   }
 
+  /** Undoing the Set that changed a card's currency changes it back. */
   undoEntry(entryId: string): Promise<void> {
-    return this.vault.write(() => [{ id: entryId, remove: true }]);
+    return this.vault.write(() => {
+      const card = this.snapshot.cardsById.get(this.vault.get(entryId)?.parent ?? '');
+      if (!card) return [];
+      const { currency } = foldLedger(
+        card.history.filter(({ id }) => id !== entryId),
+        card.currency,
+      );
+      const relabel = currency === card.currency ? [] : [{ id: card.id, kind: CARD_KIND, set: { currency } }];
+      return [{ id: entryId, remove: true }, ...relabel];
+    });
   }
 
   deleteCard(id: string): Promise<void> {
@@ -114,7 +130,7 @@ export class Wallet {
   }
 
   setPreferences(patch: Partial<Preferences>): Promise<void> {
-    return this.vault.write(() => [preferencesEdit(checked(preferencesRules.partial(), patch))]);
+    return this.vault.write(() => [preferencesEdit(checked(preferencesRules.partial(), given(patch)))]);
   }
 
   newId(): string {
@@ -134,6 +150,7 @@ export class Wallet {
     history,
     ...input
   }: NewCard): RecordChange[] {
+    if (this.vault.get(id) && this.requireCard(id)) return [];
     const details = checked(cardRules, input);
     const entries =
       history ??
@@ -148,7 +165,7 @@ export class Wallet {
   private currencyPin(): RecordChange[] {
     const isFirst =
       this.snapshot.cards.length === 0 && !this.vault.get(PREFERENCES_ID)?.fields.primaryCurrency;
-    return isFirst ? [preferencesEdit({ primaryCurrency: this.regionCurrency })] : [];
+    return isFirst ? [{ ...preferencesEdit({ primaryCurrency: this.regionCurrency }), isDefault: true }] : [];
   }
 
   private newEntry(
