@@ -4,6 +4,9 @@ import type { SealedRow } from '../vault/recordCipher';
 import type { Slot } from '../vault/slotStore';
 import type { SlotDraft } from '../vault/vault';
 
+// The database counts versions in 32 bits. A record that followed a damaged row past this could soon not be saved.
+const HIGHEST_REPAIRABLE_VERSION = 2_000_000_000;
+
 /** The higher version, then the later time. The write id only makes every phone break a tie the same way. */
 function beats([, version, at, writeId]: Field, other: Field | undefined): boolean {
   if (!other) return true;
@@ -53,7 +56,8 @@ export function resolveRow(local: Slot | undefined, row: SealedRow, remote: Vaul
   const server = { nonce: row.nonce, version: row.version };
   if (!remote) {
     // A newer release's format may be perfectly good, so it is never written over.
-    if (!local || row.format > FORMAT) return { finding: 'unreadable' };
+    if (!local || row.format > FORMAT || row.version > HIGHEST_REPAIRABLE_VERSION)
+      return { finding: 'unreadable' };
     const version = Math.max(local.record.version, row.version) + 1;
     return { draft: { record: { ...local.record, version }, server }, finding: 'repaired' };
   }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const noteShape = z.object({
-  /** The last row pulled. */
+  /** The number of the last row pulled, and the record that was last pulled or pushed. */
   cursor: z.object({ seq: z.number(), id: z.string() }).nullable(),
   /** When every row was last compared with the server's. Null until the first download is complete. */
   comparedAt: z.number().nullable(),

@@ -33,6 +33,7 @@ export async function syncOnce(
 
 class SyncRound {
   private readonly unreadable: Set<string>;
+  private hasRepaired = false;
 
   constructor(
     private readonly vault: Vault,
@@ -61,13 +62,13 @@ class SyncRound {
   }
 
   /**
-   * Rows only ever move to higher numbers, so the record pulled last must come again, as it was or rewritten.
-   * Returns false when it does not: the server has been restored or emptied.
+   * Rows only ever move to higher numbers, so the record pulled or pushed last must come, as it was or rewritten.
+   * Returns false when it does not, or any row is damaged or outdated: the server may have lost more than that.
    */
   private async pullNewRows(): Promise<boolean> {
     const from = this.note.cursor;
     const { seenIds, cursor } = await this.pull(from?.seq ?? 0);
-    if (from && !seenIds.has(from.id)) return false;
+    if (this.hasRepaired || (from && !seenIds.has(from.id))) return false;
     await this.remember({ cursor });
     return true;
   }
@@ -158,10 +159,14 @@ class SyncRound {
       }),
     );
     await this.absorb(outcomes.flatMap((result) => (result.outcome === 'conflict' ? result.current : [])));
+    const stored = outcomes.filter(({ outcome }) => outcome === 'stored').at(-1);
+    if (stored) await this.remember({ cursor: { seq: this.note.cursor?.seq ?? 0, id: stored.id } });
   }
 
   private reportRepairs(ids: string[]): void {
-    if (ids.length > 0) this.options.onRepair?.(ids);
+    if (ids.length === 0) return;
+    this.hasRepaired = true;
+    this.options.onRepair?.(ids);
   }
 
   /** Called after the rows themselves are stored, so that a crash repeats a pull and never skips one. */

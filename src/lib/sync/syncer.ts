@@ -65,8 +65,12 @@ export class Syncer {
     isNew = false,
   ): Promise<Syncer> {
     const syncer = new Syncer(vault, remote, onStatus);
-    const hasDownloaded = isNew || parseSyncNote(await vault.readSyncNote()).comparedAt !== null;
-    syncer.publish({ firstDownload: hasDownloaded ? null : { done: 0, total: 0 }, ...syncer.backlog() });
+    const { comparedAt, unreadableIds } = parseSyncNote(await vault.readSyncNote());
+    syncer.publish({
+      firstDownload: isNew || comparedAt !== null ? null : { done: 0, total: 0 },
+      unreadable: new Set([...unreadableIds, ...vault.damagedIds()]).size,
+      ...syncer.backlog(),
+    });
     vault.subscribe((_, origin) => {
       syncer.publish(syncer.backlog());
       if (origin === 'local') void syncer.sync();
@@ -125,7 +129,7 @@ export class Syncer {
       if (this.status.trouble === 'account-gone') this.stop();
       if (this.stopped) return;
       this.retry = setTimeout(
-        () => void this.sync(),
+        () => void this.sync({ full }),
         Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LONGEST_RETRY_MS),
       );
     }
