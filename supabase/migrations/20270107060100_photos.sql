@@ -9,6 +9,7 @@ create policy "Users can use only their own photos" on storage.objects to authen
   using (bucket_id = 'photos' and (storage.foldername(name))[1] = (select auth.uid())::text)
   with check (
     bucket_id = 'photos'
-    and (storage.foldername(name))[1] = (select auth.uid())::text
+    -- No deeper folders: deleting an account lists only this one.
+    and storage.foldername(name) = array[(select auth.uid())::text]
     and exists (select 1 from public.profiles where profiles.id = (select auth.uid()))
   );

@@ -4,7 +4,7 @@ import { clientWith, reply, serveToUsers } from '../_shared/endpoint.ts';
 async function removePhotos(service: SupabaseClient, userId: string): Promise<void> {
   const bucket = service.storage.from('photos');
   for (;;) {
-    const listed = await bucket.list(userId, { limit: 500 });
+    const listed = await bucket.list(userId, { limit: 100 });
     if (listed.error) throw listed.error;
     if (listed.data.length === 0) return;
     // Storage servers differ on whether a listed name includes its folder.
