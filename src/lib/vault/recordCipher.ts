@@ -45,7 +45,9 @@ export async function createRecordCipher(source: CryptoSource, key: VaultKey): P
           placeOf(id, version, deleted),
         );
         // The tag proves that this app wrote the body, so its shape needs no second check.
-        return plaintext && { ...(JSON.parse(fromUtf8(plaintext)) as RecordBody), id, version, deleted };
+        return (
+          plaintext && Object.assign(JSON.parse(fromUtf8(plaintext)) as RecordBody, { id, version, deleted })
+        );
       } catch {
         return null;
       }

@@ -29,7 +29,7 @@ export function readCard(record: VaultRecord, children: VaultRecord[]): Card {
   const { code, ...values } = valuesOf(record) as CardValues;
   const entries = children
     .filter(({ kind }) => kind === ENTRY_KIND)
-    .map((child) => ({ ...(valuesOf(child).entry as Omit<BalanceEntry, 'id'>), id: child.id }));
+    .map((child) => ({ id: child.id, ...(valuesOf(child).entry as Omit<BalanceEntry, 'id'>) }));
   const ledger = foldLedger(entries, values.currency);
   const status = statusOf(values.archived, ledger.balanceMinor);
   // One phone can enter a date while another says that there is none. The date wins, so that it is reminded of.
