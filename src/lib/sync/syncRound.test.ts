@@ -111,15 +111,17 @@ describe('a server restored from a backup', () => {
   });
 });
 
-test('an edit made while its record is being pushed is sent too', async () => {
+test('edits made while their record is being pushed are sent too, however many follow one another', async () => {
   await shareCard();
-  await a.updateCard(id, { pin: '1' });
-  jest.spyOn(server, 'push').mockImplementationOnce(async (writes) => {
-    await a.updateCard(id, { pin: '2' });
-    return server.push(writes);
+  const pins = [...'23456789'];
+  const push = server.push.bind(server);
+  jest.spyOn(server, 'push').mockImplementation(async (writes) => {
+    await a.updateCard(id, { pin: pins.shift() });
+    return push(writes);
   });
+  await a.updateCard(id, { pin: '1' });
   await sync(a, b);
-  expect(b.snapshot.cards).toMatchObject([{ pin: '2' }]);
+  expect(b.snapshot.cards).toMatchObject([{ pin: '9' }]);
 });
 
 test('an idle round is one pull and writes nothing', async () => {

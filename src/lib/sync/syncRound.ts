@@ -9,8 +9,8 @@ import { parseSyncNote, type SyncNote } from './syncNote';
 
 const COMPARE_EVERY_MS = 7 * 86_400_000;
 const PUSH_BATCH = 200;
-// Each pass merges the conflicts of the one before. Past this the other phone is still writing, and a retry follows.
-const PUSH_PASSES = 5;
+// Past this many pushes that met a conflict, another phone is still writing, and a retry follows.
+const MOST_SETBACKS = 5;
 
 export type RoundOptions = {
   /** Compare every row with the server's, not only those written since the last pull. */
@@ -134,33 +134,43 @@ class SyncRound {
   }
 
   private async push(): Promise<void> {
-    for (let pass = 0; ; pass++) {
+    for (let setbacks = 0; ;) {
       const unsent = this.vault
         .unsent()
         .filter(({ refused, record }) => !refused && !this.unreadable.has(record.id));
       if (unsent.length === 0) return;
-      if (pass === PUSH_PASSES) throw new ServerError('failed');
-      for (const batch of chunk(unsent, PUSH_BATCH)) await this.pushBatch(batch);
+      if (setbacks === MOST_SETBACKS) throw new ServerError('failed');
+      let stored = 0;
+      for (const batch of chunk(unsent, PUSH_BATCH)) stored += await this.pushBatch(batch);
+      if (stored < unsent.length) setbacks++;
     }
   }
 
-  private async pushBatch(batch: Slot[]): Promise<void> {
-    const sentRows = new Map(batch.map(({ row }) => [row.id, row]));
-    const outcomes = await this.remote.push(
+  /** Returns how many of the writes the server stored. */
+  private async pushBatch(batch: Slot[]): Promise<number> {
+    const reply = await this.remote.push(
       batch.map(({ row, server }) => ({ ...row, baseNonce: server?.nonce ?? null })),
     );
+    const results = new Map(reply.map((result) => [result.id, result]));
+    const answers = batch.map(({ row }) => ({ sent: row, result: results.get(row.id) }));
     await this.vault.reconcile(() =>
-      outcomes.flatMap(({ id, outcome }): SlotDraft[] => {
-        const [sent, slot] = [sentRows.get(id), this.vault.slot(id)];
-        if (!sent || !slot) return [];
+      answers.flatMap(({ sent, result }): SlotDraft[] => {
+        const slot = this.vault.slot(sent.id);
+        if (!slot || !result) return [];
         // A record edited since it was sent has another nonce, and so still needs uploading.
-        if (outcome === 'stored') return [{ ...slot, server: { nonce: sent.nonce, version: sent.version } }];
-        return outcome === 'refused' && slot.row === sent ? [{ ...slot, refused: true }] : [];
+        if (result.outcome === 'stored')
+          return [{ ...slot, server: { nonce: sent.nonce, version: sent.version } }];
+        return result.outcome === 'refused' && slot.row === sent ? [{ ...slot, refused: true }] : [];
       }),
     );
-    await this.absorb(outcomes.flatMap((result) => (result.outcome === 'conflict' ? result.current : [])));
-    const stored = outcomes.filter(({ outcome }) => outcome === 'stored').at(-1);
-    if (stored) await this.remember({ cursor: { seq: this.note.cursor?.seq ?? 0, id: stored.id } });
+    await this.absorb(
+      answers.flatMap(({ result }) => (result?.outcome === 'conflict' ? result.current : [])),
+    );
+
+    const stored = answers.filter(({ result }) => result?.outcome === 'stored');
+    const last = stored.at(-1);
+    if (last) await this.remember({ cursor: { seq: this.note.cursor?.seq ?? 0, id: last.sent.id } });
+    return stored.length;
   }
 
   private reportRepairs(ids: string[]): void {

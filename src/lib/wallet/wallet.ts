@@ -34,6 +34,7 @@ export type NewCard = CardInput & {
 /** Only what the user changed. A new balance or currency writes a Set. */
 export type CardPatch = Partial<CardDetails> & { balanceMinor?: number };
 
+const DELETED = 'This card has been deleted.';
 const NO_LEDGER: Ledger = { balanceMinor: null, history: [], needsBalanceCheck: false };
 
 /** In a patch, `undefined` leaves a field alone. Only `null` clears it. */
@@ -139,7 +140,7 @@ export class Wallet {
 
   private requireCard(id: string): Card {
     const card = this.snapshot.cardsById.get(id);
-    if (!card) throw new UserError('This card has been deleted.');
+    if (!card) throw new UserError(DELETED);
     return card;
   }
 
@@ -150,7 +151,8 @@ export class Wallet {
     history,
     ...input
   }: NewCard): RecordChange[] {
-    if (this.vault.get(id) && this.requireCard(id)) return [];
+    if (this.snapshot.cardsById.has(id)) return [];
+    if (this.vault.get(id)) throw new UserError(DELETED);
     const details = checked(cardRules, input);
     const entries =
       history ??
