@@ -1,5 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { palettes, type Palette } from '@/constants/theme';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { COLUMN_WIDTH, palettes, type Palette } from '@/constants/theme';
 
 export function useScheme(): keyof typeof palettes {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -16,4 +16,14 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors
     const scheme = useScheme();
     return (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   };
+}
+
+/** The user's text is so large that things laid side by side have to go under each other. */
+export function useLargeText(): boolean {
+  return useWindowDimensions().fontScale > 1.35;
+}
+
+/** The width of the app, which on a wide window is not the window's. */
+export function useColumnWidth(): number {
+  return Math.min(useWindowDimensions().width, COLUMN_WIDTH);
 }

@@ -1,4 +1,5 @@
 import { data as iso4217 } from 'currency-codes';
+import { folded } from '../words';
 
 export type Currency = { code: string; name: string; digits: number };
 
@@ -18,4 +19,15 @@ export function isCurrency(code: string): boolean {
 /** A code that this release does not know, written by a newer one, still shows its money. */
 export function currencyOf(code: string): Currency {
   return BY_CODE.get(code) ?? { code, name: code, digits: 2 };
+}
+
+const COMMON = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'CHF', 'JPY'];
+
+/** Currencies whose code or name holds the query: the user's own first, then the common ones. */
+export function searchCurrencies(query: string, own: readonly string[]): Currency[] {
+  const wanted = folded(query.trim());
+  const exact = BY_CODE.has(wanted.toUpperCase()) ? [wanted.toUpperCase()] : [];
+  return [...new Set([...exact, ...own, ...COMMON, ...BY_CODE.keys()])]
+    .map(currencyOf)
+    .filter(({ code, name }) => folded(`${code} ${name}`).includes(wanted));
 }

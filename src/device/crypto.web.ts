@@ -1,0 +1,3 @@
+import type { CryptoSource } from '@/lib/vault/crypto';
+
+export const cryptoSource: CryptoSource = globalThis.crypto;

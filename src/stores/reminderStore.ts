@@ -1,0 +1,5 @@
+export function watchReminders(): () => void {
+  return () => {};
+}
+
+export async function clearReminders(): Promise<void> {}
