@@ -1,4 +1,4 @@
-import { use, useState, type ReactNode, type Ref } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   TextInput,
   View,
@@ -85,13 +85,25 @@ export function Field(props: FieldProps): ReactNode {
     trailing,
     raised,
     inputStyle,
+    ref,
+    autoFocus,
     ...input
   } = props;
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const box = useFieldBox(props, focused);
-  const Input = (use(InsideSheet) ? SheetInput : TextInput) as typeof TextInput;
+  const sheet = use(InsideSheet);
+  const Input = (sheet ? SheetInput : TextInput) as typeof TextInput;
+
+  const own = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => own.current as TextInput, []);
+  // Focus taken while a sheet is still sliding up leaves the sheet in the wrong place.
+  const focusNow = autoFocus && sheet?.arrived;
+  useEffect(() => {
+    if (focusNow) own.current?.focus();
+  }, [focusNow]);
+
   return (
     <FieldFrame {...{ label, labelHidden, error, warning, notesHidden, style }}>
       <View style={[box, raised && styles.raised, raised && !focused && !error && styles.outlined]}>
@@ -102,6 +114,8 @@ export function Field(props: FieldProps): ReactNode {
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
           {...input}
+          ref={own}
+          autoFocus={autoFocus && !sheet}
           onFocus={(event) => {
             setFocused(true);
             input.onFocus?.(event);

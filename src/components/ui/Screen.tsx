@@ -6,6 +6,7 @@ import { space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
 type Props = {
+  /** Null lets the content run under the status bar. */
   header?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -19,7 +20,7 @@ export function Screen({ header, footer, scrolls = true, children }: Props): Rea
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <View style={[styles.screen, !header && { paddingTop: insets.top }]}>
+    <View style={[styles.screen, header === undefined && { paddingTop: insets.top }]}>
       {header}
       {scrolls ? (
         <KeyboardAwareScrollView

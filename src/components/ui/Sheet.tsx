@@ -11,15 +11,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, TOUCH_SIZE } from '@/constants/theme';
 import { onBackRequest } from '@/device/backRequest';
 import { themedStyles } from '@/hooks/useTheme';
-import { noteOpenSheet } from '@/stores/overlayStore';
+import { together } from '@/lib/together';
 import { Divider } from './Panel';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-export type SheetProps = {
+export type Openable = {
   open: boolean;
   /** The user wants it gone. The owner answers by turning `open` off. */
   onClose: () => void;
+};
+
+export type SheetProps = Openable & {
   title: string;
   subject?: string;
   closeLabel?: string;
@@ -30,7 +33,10 @@ export type SheetProps = {
 };
 
 /** Set for whatever is drawn inside a sheet. */
-export const InsideSheet = createContext<{ dismiss: () => void } | null>(null);
+export const InsideSheet = createContext<{ dismiss: () => void; arrived: boolean } | null>(null);
+
+/** Lets a sheet tell the screens beneath it that they are covered. */
+export const CountSheets = createContext<(update: (openSheets: number) => number) => void>(() => {});
 
 const SLIDE = { duration: 220 };
 
@@ -66,6 +72,8 @@ function SheetLayer({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [arrived, setArrived] = useState(false);
+  const count = use(CountSheets);
   const sheet = useRef<BottomSheet>(null);
   const dismiss = (): void => {
     if (open && !pinned) onClose();
@@ -76,12 +84,15 @@ function SheetLayer({
     // A keyboard left over from the screen below would cover the sheet, and the sheet's own must leave with it.
     if (Keyboard.isVisible()) Keyboard.dismiss();
     if (!open) return sheet.current?.close();
-    const undo = [noteOpenSheet(), onBackRequest(() => onBack())];
-    return () => undo.forEach((step) => step());
-  }, [open]);
+    count((sheets) => sheets + 1);
+    return together(
+      () => count((sheets) => sheets - 1),
+      onBackRequest(() => onBack()),
+    );
+  }, [open, count]);
 
   return (
-    <InsideSheet value={{ dismiss }}>
+    <InsideSheet value={{ dismiss, arrived }}>
       <View
         role="dialog"
         aria-modal={open}
@@ -95,6 +106,7 @@ function SheetLayer({
           topInset={insets.top + space.lg}
           enablePanDownToClose={!pinned}
           keyboardBlurBehavior="restore"
+          onChange={(index) => index >= 0 && setArrived(true)}
           onClose={dismiss}
           backdropComponent={Scrim}
           backgroundComponent={Background}

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow, space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import { useOverlayStore } from '@/stores/overlayStore';
+import { useToastStore } from '@/stores/toastStore';
 import { Text } from './Text';
 
 const FADE_MS = 180;
@@ -13,7 +13,7 @@ const MS_PER_CHARACTER = 60;
 
 export function Toast(): ReactNode {
   const styles = useStyles();
-  const toast = useOverlayStore((state) => state.toast);
+  const toast = useToastStore((state) => state.toast);
   const opacity = useSharedValue(0);
   const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -24,7 +24,7 @@ export function Toast(): ReactNode {
     opacity.set(withTiming(1, { duration: FADE_MS }));
     const timers = [
       setTimeout(() => opacity.set(withTiming(0, { duration: FADE_MS })), readingMs),
-      setTimeout(() => useOverlayStore.setState({ toast: null }), readingMs + FADE_MS),
+      setTimeout(() => useToastStore.setState({ toast: null }), readingMs + FADE_MS),
     ];
     return () => timers.forEach(clearTimeout);
   }, [toast, opacity]);

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { Card } from '@/lib/cards/card';
+
+export function CardReminders(_: { card: Card }): ReactNode {
+  return null;
+}
