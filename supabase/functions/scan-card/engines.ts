@@ -8,8 +8,11 @@ export type VendorFile = 'mozjpeg_dec.wasm' | 'zxing_reader.wasm' | 'tesseract-c
 export type Engines = {
   decodeJpeg(jpeg: ArrayBuffer): Promise<ImageData>;
   readBarcodes: typeof readBarcodes;
-  readText(image: ImageData): TextItem[];
+  /** The words of one level, black-on-white line. */
+  readLine(image: ImageData): TextItem[];
 };
+
+const SINGLE_LINE = '7';
 
 export async function loadEngines(
   load: (name: VendorFile) => Promise<Uint8Array<ArrayBuffer>>,
@@ -19,14 +22,17 @@ export async function loadEngines(
   prepareZXingModule({ overrides: { wasmBinary: (await load('zxing_reader.wasm')).buffer } });
   const tesseract = await createOCREngine({ wasmBinary: await load('tesseract-core.wasm') });
   tesseract.loadModel(await load('eng.traineddata'));
+  tesseract.setVariable('tessedit_do_invert', '0');
   return {
     decodeJpeg: async (jpeg) => (await decodeJpeg(jpeg)) as ImageData,
     readBarcodes,
-    readText(image) {
+    readLine(image) {
       tesseract.loadImage(image);
-      const lines = tesseract.getTextBoxes('line');
+      // Loading an image resets the mode.
+      tesseract.setVariable('tessedit_pageseg_mode', SINGLE_LINE);
+      const words = tesseract.getTextBoxes('word');
       tesseract.clearImage();
-      return lines;
+      return words;
     },
   };
 }

@@ -1,0 +1,59 @@
+import type { ScanHints } from '../../_shared/scanContract.ts';
+import { heightOf } from '../box.ts';
+import { median, ranked } from '../numbers.ts';
+import { found, type Found } from './found.ts';
+import { isProse, type Row } from './rows.ts';
+import { valuesOf, type Value, type ValueOf } from './values.ts';
+import { CARD_TITLE, GIVING, NOT_A_BALANCE } from './vocabulary.ts';
+
+type Amount = ValueOf<'amount'>;
+
+/** A different amount that scores within this of the best makes it doubtful. */
+const CLOSE_SCORES = 0.4;
+
+function isCandidate({ label, row, currencies, end }: Amount): boolean {
+  if (NOT_A_BALANCE.test(row.folded.slice(end))) return false;
+  if (label) return label.kind === 'amount';
+  // Money in a sentence is a fee, unless the sentence hands it over.
+  return (
+    currencies.length > 0 && (!isProse(row) || GIVING.test(row.folded) || row.folded.search(CARD_TITLE) >= 0)
+  );
+}
+
+/** ISO 4217's exceptions to two decimals. */
+function decimalsOf(currency: string): number {
+  if (/BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|VND|VUV|XAF|XOF|XPF/.test(currency)) return 0;
+  return /BHD|IQD|JOD|KWD|LYD|OMR|TND/.test(currency) ? 3 : 2;
+}
+
+export function findBalance(
+  values: Value[],
+  rows: Row[],
+  hints: ScanHints,
+): { balanceMinor?: Found<number>; currency?: Found<string> } {
+  const amounts = valuesOf('amount', values);
+  const usualHeight = median(rows.map(heightOf));
+  const scoreOf = (amount: Amount): number =>
+    heightOf(amount) / usualHeight + (amount.label ? 2 : 0) - (isProse(amount.row) ? 1.5 : 0);
+  const [best, ...others] = ranked(amounts.filter(isCandidate), scoreOf);
+  if (!best) return {};
+
+  const { major, currencies, confidence } = best;
+  const currency = currencies.includes(hints.currency) ? hints.currency : currencies[0];
+  const isContested = others.some(
+    (other) => other.major !== major && scoreOf(best) - scoreOf(other) < CLOSE_SCORES,
+  );
+  const isSmallPrint = !best.label && heightOf(best) < 0.85 * usualHeight;
+  const hasOtherCurrency = amounts.some(
+    (other) => other.currencies.length > 0 && !other.currencies.includes(currency ?? ''),
+  );
+  const isGuess = currencies.length > 1 && currency !== hints.currency;
+  return {
+    balanceMinor: found(
+      Math.round(major * 10 ** decimalsOf(currency ?? hints.currency)),
+      confidence,
+      isContested || isSmallPrint || !currency,
+    ),
+    currency: currency ? found(currency, confidence, hasOtherCurrency || isGuess || isSmallPrint) : undefined,
+  };
+}

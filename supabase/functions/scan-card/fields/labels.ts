@@ -1,0 +1,40 @@
+import { ranked } from '../numbers.ts';
+import { spanOf, withoutOverlaps, type Row, type Span } from './rows.ts';
+import { editDistance, squeeze } from './text.ts';
+import { LABELS, NUMBER_WORD, type LabelKind } from './vocabulary.ts';
+
+export type Label = Span & { kind: LabelKind };
+
+const MOST_WORDS = 5;
+
+const KNOWN = Object.entries(LABELS).flatMap(([kind, phrases]) =>
+  phrases.map((phrase) => ({ kind: kind as LabelKind, letters: squeeze(phrase) })),
+);
+
+/** Labels are small and often misread, but a short one must be exact or ordinary words would match it. */
+const slipsAllowed = (length: number): number => (length >= 9 ? 2 : length >= 6 ? 1 : 0);
+
+/** Longer labels win, so that "order number" is not taken for "number". Spaces are ignored, as they get lost. */
+export function labelsIn(row: Row): Label[] {
+  const tokens = [...row.folded.matchAll(/n\.?[°º*]|(?<![a-z\d])[a-z]+(?![a-z]|\d+[a-z])|#/g)];
+  const found = tokens.flatMap((first, i) => {
+    let letters = '';
+    return tokens.slice(i, i + MOST_WORDS).flatMap(({ 0: token, index }) => {
+      // The English model reads ü as ii.
+      letters += NUMBER_WORD.test(token) ? 'no' : token.replace('ii', 'u');
+      return KNOWN.flatMap((known) => {
+        const allowed = slipsAllowed(known.letters.length);
+        if (Math.abs(known.letters.length - letters.length) > allowed) return [];
+        if (known.letters[0] !== letters[0] && known.letters.slice(-2) !== letters.slice(-2)) return [];
+        const slips = editDistance(letters, known.letters);
+        if (slips > allowed) return [];
+        return {
+          ...spanOf(row, first.index, index + token.length),
+          kind: known.kind,
+          fit: known.letters.length - 2 * slips,
+        };
+      });
+    });
+  });
+  return withoutOverlaps(ranked(found, ({ fit }) => fit));
+}

@@ -1,0 +1,82 @@
+import { heightOf } from '../box.ts';
+import { ranked } from '../numbers.ts';
+import type { Barcode } from '../reading.ts';
+import { found, type Found } from './found.ts';
+import { isProse } from './rows.ts';
+import { editDistance } from './text.ts';
+import { LONGEST_PIN, SHORTEST_NUMBER, valuesOf, type Value, type ValueOf } from './values.ts';
+
+type Code = ValueOf<'code'>;
+
+/** Without a label or a barcode to vouch for it, only a code of such a length passes for a card number. */
+const USUAL_LENGTH = { least: 12, most: 25 };
+/** Print and barcode agree, and the barcode has a checksum. */
+const CONFIRMED = 0.99;
+/** A number with up to this share of its characters unlike the barcode's is a misread of it. */
+const NEAR_SHARE = 0.25;
+
+/** The part of the barcode that the printed number is, or nearly is. Barcodes often add a product code in front. */
+function partLike(code: string, barcode = ''): { part: string; slips: number } | undefined {
+  const plain = code.replaceAll('-', '');
+  if (plain.length < 8 && plain !== barcode) return undefined;
+  const isWhole = Math.abs(barcode.length - plain.length) <= 2;
+  if (!isWhole && (barcode.includes(plain) || barcode.includes(code))) return { part: code, slips: 0 };
+  const part = isWhole ? barcode : barcode.slice(-plain.length);
+  const slips = barcode === code ? 0 : editDistance(plain, part);
+  return slips <= NEAR_SHARE * plain.length ? { part, slips } : undefined;
+}
+
+/** Letters and digits that look alike can be confused in every read, so such a code needs the user's eye. */
+const isRisky = ({ code, text, isRepaired }: Code): boolean =>
+  isRepaired || /[a-z@]/.test(text) || (/[A-Z]/.test(code) && /[O0I1S5Z]/.test(code));
+
+const hasUsualLength = ({ code }: Code): boolean =>
+  code.length >= USUAL_LENGTH.least && code.length <= USUAL_LENGTH.most;
+
+function numberScore(value: Code, barcode?: Barcode): number {
+  const kind = value.label?.kind;
+  const vouched = partLike(value.code, barcode?.value) ? 2 : 0;
+  const usual = Number(hasUsualLength(value));
+  if (kind === 'number') return 4 + usual + vouched;
+  if (kind === 'code') return value.code.length >= SHORTEST_NUMBER ? 0.5 + 3 * usual + vouched : 0;
+  if (kind) return vouched / 4;
+  // A heading such as "STUDIO 54 CYCLES" is no code, but groups of one length are.
+  const isCodeLike = !/\b[A-Z]{5,}\b/.test(value.text) || value.code.includes('-');
+  return vouched + (isCodeLike && !isProse(value.row) ? usual : 0);
+}
+
+function numberFrom(best: Code, isContested: boolean, barcode?: Barcode): Found<string> {
+  const match = partLike(best.code, barcode?.value);
+  if (match?.slips === 0 && hasUsualLength(best)) return found(best.code, CONFIRMED, false);
+  if (match?.slips) return found(best.code.includes('-') ? best.code : match.part, best.confidence, true);
+  return found(best.code, best.confidence, isContested || isRisky(best) || !hasUsualLength(best));
+}
+
+export function findNumberAndPin(
+  values: Value[],
+  barcode?: Barcode,
+): { cardNumber?: Found<string>; pin?: Found<string> } {
+  const codes = ranked(valuesOf('code', values), heightOf);
+  const scoreOf = (code: Code): number => numberScore(code, barcode);
+  const [number, ...others] = ranked(
+    codes.filter((code) => scoreOf(code) > 0),
+    scoreOf,
+  );
+  const isContested = others.some(
+    (other) => other.code !== number?.code && scoreOf(other) === scoreOf(number!),
+  );
+
+  const labelled = (kind: string): Code | undefined =>
+    codes.find(
+      (value) =>
+        value !== number &&
+        value.label?.kind === kind &&
+        value.code.length <= LONGEST_PIN &&
+        !/^[n#]/i.test(value.label.text),
+    );
+  const pin = labelled('pin') ?? labelled('code');
+  return {
+    cardNumber: number && numberFrom(number, isContested, barcode),
+    pin: pin && found(pin.code, pin.confidence, pin.label?.kind !== 'pin' || isRisky(pin)),
+  };
+}

@@ -1,0 +1,138 @@
+// A retailer has no label. Its name is the most prominent text that is nothing else, best if the card repeats it.
+import { DOUBTFUL_BELOW } from '../../_shared/scanContract.ts';
+import { heightOf, sharedWidth } from '../box.ts';
+import { median, ranked, ratio } from '../numbers.ts';
+import { found, type Found } from './found.ts';
+import type { Label } from './labels.ts';
+import { isProse, overlaps, spansIn, type Row, type Span } from './rows.ts';
+import { editDistance, fold, squeeze } from './text.ts';
+import type { Value } from './values.ts';
+import { BEFORE_A_NAME, CARD_TITLE, NOT_IN_A_NAME, SMALL_WORDS } from './vocabulary.ts';
+
+/** `size` is its height against the card's usual line. */
+type Name = { text: string; confidence: number; size: number; rows: Row[] };
+
+const MOST_WORDS = 5;
+const LONGEST_NAME = 40;
+/** Beyond this, larger print says no more. */
+const FULL_SIZE = 2;
+const REPEAT_BONUS = 1;
+/** Below the first score a name is not offered, and below the second it is doubtful. */
+const SCORES = { least: 1.1, sure: 1.9, close: 0.3 };
+
+const WORDS = /[\p{L}\d](?:[\p{L}\d&'.+-]| (?=[\p{L}\d&+]))*/gu;
+const CAPITALISED = String.raw`\p{Lu}[\p{L}'&-]+`;
+const MENTION = new RegExp(
+  String.raw`(?<=\b(?:${BEFORE_A_NAME}) )${CAPITALISED}(?: (?:& |\d+ |de |d')?${CAPITALISED})*`,
+  'gu',
+);
+
+/** The row with "gift card" blanked out, and the "your" and "from" that go with it. */
+function withoutTitle({ text, folded }: Row): string {
+  const blanked = folded
+    .replace(CARD_TITLE, (title) => '\t'.repeat(title.length))
+    .replace(/^(your|ihr|dein|votre|tu) (?=.*\t)|\t (from|von|de) /g, (word) => '\t'.repeat(word.length));
+  return text.replace(/[^]/g, (character, at: number) => (blanked[at] === '\t' ? '\t' : character));
+}
+
+function isNameLike({ text }: Span): boolean {
+  const words = fold(text).split(/[ .]+/);
+  return (
+    /\p{L}.*\p{L}/u.test(text) &&
+    text.length <= LONGEST_NAME &&
+    words.length <= MOST_WORDS &&
+    !words.some((word) => NOT_IN_A_NAME.has(word))
+  );
+}
+
+function headings(rows: Row[], values: Value[], labels: Label[]): Span[] {
+  const fields = values.flatMap((value) =>
+    value.label ? [value, value.label] : /\d{3}|[$£€]/.test(value.text) ? [value] : [],
+  );
+  return rows
+    .filter((row) => !isProse(row) && !/[@:]|\.[a-z]{2}|[!?,]$/.test(row.text))
+    .flatMap((row) => spansIn(row, withoutTitle(row), WORDS, () => ({})))
+    .filter((span) => isNameLike(span) && !fields.some((field) => overlaps(field, span)))
+    .filter(
+      (span) => !labels.some((label) => overlaps(label, span) && label.text.length > 0.6 * span.text.length),
+    );
+}
+
+function namesIn(rows: Row[], values: Value[], labels: Label[]): Name[] {
+  const usualHeight = median(rows.map(heightOf));
+  const nameOf = (...parts: Span[]): Name => ({
+    text: parts
+      .map(({ text }) => text)
+      .join(' ')
+      .replace(/[-.' ]+$/, ''),
+    confidence: Math.min(...parts.map(({ confidence }) => confidence)),
+    size: Math.max(...parts.map(heightOf)) / usualHeight,
+    rows: parts.map(({ row }) => row),
+  });
+  const wrapsTo = (first: Span, next: Span): boolean =>
+    next.top > first.top &&
+    next.top - first.bottom < 0.8 * heightOf(first) &&
+    sharedWidth(first, next) > 0 &&
+    ratio(heightOf(first), heightOf(next)) < 1.35 &&
+    heightOf(next) > 1.2 * usualHeight;
+
+  const spans = headings(rows, values, labels);
+  const starts = spans.filter((span) => !spans.some((first) => wrapsTo(first, span)));
+  const mentions = rows
+    .flatMap((row) => spansIn(row, withoutTitle(row), MENTION, () => ({})))
+    .filter(isNameLike);
+  return [
+    ...starts.map((first) => nameOf(first, ...spans.filter((next) => wrapsTo(first, next)))),
+    ...mentions.map((mention) => ({ ...nameOf(mention), size: 0.6 })),
+  ];
+}
+
+/** Logos are often all capitals. A single short word may be initials, and stays. */
+function inTitleCase(name: string): string {
+  if (/\p{Ll}.*\p{Ll}/u.test(name) || name.length <= 4) return name;
+  return name
+    .toLowerCase()
+    .replace(/(?<![\p{L}'])\p{L}+|(?<=')\p{L}{3,}/gu, (word, at: number) =>
+      at > 0 && SMALL_WORDS.includes(word) ? word : word[0]!.toUpperCase() + word.slice(1),
+    );
+}
+
+export function findRetailer(
+  rows: Row[],
+  values: Value[],
+  labels: Label[],
+  barcodeText = '',
+): Found<string> | undefined {
+  const isRepeated = (name: Name): boolean => {
+    const elsewhere = rows.filter((row) => !name.rows.includes(row)).map(({ text }) => text);
+    return (
+      name.text.length >= 4 &&
+      /\p{Lu}/u.test(name.text) &&
+      squeeze(elsewhere.join('') + barcodeText).includes(squeeze(name.text))
+    );
+  };
+  const names = namesIn(rows, values, labels).map((name) => {
+    const legible = Math.min(1, name.confidence / DOUBTFUL_BELOW);
+    // A short, badly read word is usually a piece of a drawing.
+    const believable = Math.max(legible ** 2, Math.min(1, squeeze(name.text).length / 9));
+    const shape = /^\p{Ll}/u.test(name.text) || name.text.length < 3 ? 0.6 : 1;
+    return {
+      ...name,
+      score:
+        believable * shape * (Math.min(name.size, FULL_SIZE) + 0.6 * legible) +
+        REPEAT_BONUS * Number(isRepeated(name)),
+    };
+  });
+  const [best, ...others] = ranked(names, ({ score }) => score);
+  if (!best || best.score < SCORES.least) return undefined;
+
+  const isSame = ({ text }: Name): boolean =>
+    editDistance(squeeze(text), squeeze(best.text)) <= best.text.length / 3;
+  // A logo in a fancy face is often spelt out in plain type elsewhere.
+  const [spelling = best] = ranked(
+    [best, ...others.filter(isSame)],
+    (name) => Math.min(name.confidence, DOUBTFUL_BELOW) + Number(isRepeated(name)),
+  );
+  const isContested = others.some((other) => !isSame(other) && best.score - other.score < SCORES.close);
+  return found(inTitleCase(spelling.text), spelling.confidence, isContested || best.score < SCORES.sure);
+}

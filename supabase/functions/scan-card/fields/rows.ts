@@ -1,0 +1,94 @@
+// The lines as text to search, in which every match still knows its place and how well it was read.
+import { around, heightOf, sharedHeight, type Box } from '../box.ts';
+import { ranked, ratio } from '../numbers.ts';
+import type { Line, Word } from '../reading.ts';
+import { fold } from './text.ts';
+
+type Range = { start: number; end: number };
+
+export type Row = Box & { text: string; folded: string; words: (Word & Range)[] };
+
+export type Span = Box & Range & { row: Row; text: string; confidence: number };
+
+/** In line heights. Pieces closer than this are one row, and words further apart than WIDE_GAP get two spaces. */
+const SAME_ROW_GAP = 2.2;
+const WIDE_GAP = 1.9;
+
+function continues(first: Line, next: Line): boolean {
+  const height = Math.min(heightOf(first), heightOf(next));
+  const gap = next.left - first.right;
+  return (
+    gap > -height &&
+    gap < SAME_ROW_GAP * height &&
+    sharedHeight(first, next) > 0.5 * height &&
+    ratio(heightOf(first), heightOf(next)) < 1.5
+  );
+}
+
+function rowOf(line: Line): Row {
+  let text = '';
+  const words = line.words.map((word, i) => {
+    const before = line.words[i - 1];
+    if (before) text += word.left - before.right > WIDE_GAP * heightOf(line) ? '  ' : ' ';
+    const start = text.length;
+    text += word.text;
+    return { ...word, start, end: text.length };
+  });
+  text = text.replace(/[‘’`´]/g, "'").replace(/[—–~]/g, '-');
+  return { ...line, text, folded: fold(text), words };
+}
+
+/** From the top down. */
+export function rowsOf(lines: Line[]): Row[] {
+  const joined: Line[] = [];
+  for (const line of ranked(lines, ({ left }) => -left)) {
+    const first = joined.find((other) => continues(other, line));
+    if (first) Object.assign(first, around([first, line]), { words: [...first.words, ...line.words] });
+    else joined.push({ ...line });
+  }
+  return ranked(joined, ({ top }) => -top).map(rowOf);
+}
+
+export function spanOf(row: Row, start: number, end: number): Span {
+  const words = row.words.filter((word) => word.start < end && word.end > start);
+  return {
+    row,
+    start,
+    end,
+    text: row.text.slice(start, end),
+    confidence: Math.min(...words.map(({ confidence }) => confidence)),
+    left: words[0]?.left ?? row.left,
+    right: words.at(-1)?.right ?? row.right,
+    top: row.top,
+    bottom: row.bottom,
+  };
+}
+
+export function overlaps(a: Span, b: Span): boolean {
+  return a.row === b.row && a.start < b.end && b.start < a.end;
+}
+
+/** Where spans overlap, the earlier in the list stays. */
+export function withoutOverlaps<T extends Span>(spans: T[]): T[] {
+  const kept: T[] = [];
+  for (const span of spans) if (!kept.some((other) => overlaps(span, other))) kept.push(span);
+  return kept;
+}
+
+/** Every match of a global pattern that `read` can make sense of. `text` is the row's, in any spelling of its length. */
+export function spansIn<T>(
+  row: Row,
+  text: string,
+  pattern: RegExp,
+  read: (groups: string[]) => T | undefined,
+): (Span & T)[] {
+  return [...text.matchAll(pattern)].flatMap((match) => {
+    const meaning = read(Array.from(match, (group) => group ?? ''));
+    return meaning ? [{ ...spanOf(row, match.index, match.index + match[0].length), ...meaning }] : [];
+  });
+}
+
+/** Whether the row is running text and not a field or a heading. */
+export function isProse({ text }: Row): boolean {
+  return (text.match(/(?<!\S)\p{Ll}{2,}/gu)?.length ?? 0) >= 4;
+}

@@ -1,0 +1,114 @@
+// What cards say in English, German, French and Spanish. Accents, case and punctuation do not matter, and "no"
+// stands for every way to write "number".
+
+const phrases = (...lists: string[]): string[] => lists.flatMap((list) => list.split(', '));
+
+export const LABELS = {
+  number: phrases(
+    'card no, card id, card code, gift code, claim code, redemption code, redeem code, voucher no, voucher code',
+    'voucher id, certificate no, certificate code, account no, coupon code',
+    'karten no, kartennummer, kartencode, gutschein no, gutscheinnummer, gutscheincode, einlösecode',
+    'no de carte, no de la carte, no carte, carte no, no du bon, bon no, no de chèque, cadeau no, code cadeau, code carte',
+    'no de tarjeta, no de la tarjeta, no tarjeta, tarjeta no, no de vale, vale no, código de canje, código regalo',
+  ),
+  /** The number if the card names no other, or else the PIN. */
+  code: phrases('no, code, código'),
+  pin: phrases(
+    'pin, pin code, pin no, access no, access code, security code, security no, secret code, scratch code',
+    'verification code, validation code, activation code, cvv, cvc, csc',
+    'sicherheitscode, geheimzahl, prüfziffer, rubbelcode',
+    'code pin, code confidentiel, code secret, code de sécurité, cryptogramme',
+    'código pin, código de seguridad, código secreto, clave',
+  ),
+  expiry: phrases(
+    'exp, exp date, expire, expires, expiry, expiry date, expiration, expiration date, valid thru, valid through',
+    'valid until, valid till, valid to, good thru, good through, use by, use it by, used by, redeem by, redeemed by',
+    'spend by, until, before, end date, ends',
+    'gültig bis, einzulösen bis, einlösbar bis, bis, ablaufdatum, verfallsdatum, verfällt, gültigkeit, läuft ab',
+    "valable jusqu'au, jusqu'au, jusqu'à, date limite, date d'expiration, validité, avant le, échéance",
+    'válida hasta, hasta, caducidad, fecha de caducidad, caduca, vence, vencimiento, fecha de vencimiento, validez',
+  ),
+  amount: phrases(
+    'value, balance, amount, worth, credit',
+    'wert, guthaben, betrag, gutscheinwert, kartenwert, restguthaben, gutschein über',
+    'solde, montant, valeur',
+    'saldo, importe, valor, monto',
+  ),
+  // The rest mark decoys.
+  otherCode: phrases(
+    'order, order no, order id, seq, seq no, event, batch, batch no, lot, lot no, item, item no, sku, upc, ref, ref no',
+    'reference, reference no, serial, serial no, transaction, transaction no, receipt, receipt no, invoice, invoice no',
+    'confirmation no, customer no, member no, promo code, discount code, auth code, store no, terminal, vat no',
+    'call, tel, phone, phone no, help, helpline, hotline, customer service, customer care',
+    'bestellnummer, bestell no, bestellung, beleg, beleg no, kundennummer, rechnung, seriennummer, telefon',
+    'commande, commande no, no de commande, facture, no de série, service client',
+    'pedido, pedido no, no de pedido, ticket, ticket no, factura, lote, atención al cliente',
+  ),
+  otherDate: phrases(
+    'date, issued, purchased, ordered, placed, sent, printed, activated, valid from, as of',
+    'datum, kaufdatum, bestelldatum, ausgestellt, ausstellungsdatum, gültig ab',
+    'émis, émise, acheté, valable du',
+    'fecha, emitida, emitido, desde',
+  ),
+  otherMoney: phrases(
+    'fee, fees, charge, shipping, postage, delivery, tax, minimum, maximum, up to, over, price, paid, order total, save',
+    'gebühr, versand, mindestbestellwert, mindesteinkauf, ersatz',
+    'frais, livraison',
+    'coste, comisión, gastos, envío, mínima',
+  ),
+};
+
+export type LabelKind = keyof typeof LABELS;
+
+/** The ways to write "number", with what the recogniser makes of N° and #. */
+export const NUMBER_WORD = /^(n\.?[or°º*e]?|num|number|nummer|n[uia]{1,2}mero|#)$/;
+
+/** What a card calls itself. It is matched on folded text. */
+export const CARD_TITLE =
+  /\b((e-?|digital )?gift ?(card|certificate|voucher)s?|e-?gift|(e-?)?voucher|(store|merchandise) credit|credit note|\w*-?gutschein(karte)?|geschenkkarte|(e-?)?(carte|cheque|bon)[ -]?cadeau|bon d.achat|(tarjeta|vale|cheque|bono) ?(de )?regalo)\b/g;
+
+/** Words of greetings, instructions and a phone's own screen, which a retailer's name hardly ever holds. */
+export const NOT_IN_A_NAME = new Set(
+  phrases(
+    'you, your, yours, our, this, is, has, have, was, here, to, from, for, at, hi, hello, dear, happy, birthday, merry',
+    'congratulations, thanks, thank, enjoy, wishes, regards, redeem, scan, scratch, show, view, add, check, please, now',
+    'terms, conditions, details, inbox, mail, back, done, wallet, today, not, valid, signature',
+    'du, dein, deine, dich, ihr, ihre, sie, fur, von, alles, viel, liebe, lieber, hallo, danke, herzlichen, posteingang',
+    'vous, votre, toi, pour, part, joyeux, bonjour, merci, felicitations, reception',
+    'tu, ti, para, que, feliz, hola, gracias, felicidades, recibidos',
+  ),
+);
+
+/** Words that show a card to be German, French or Spanish, all of which put the day first. */
+export const DAY_FIRST_LANGUAGE =
+  /gutschein|geschenk|guthaben|\bbis\b|datum|karten|cadeau|jusqu|valable|montant|de carte|achat|commande|tarjeta|regalo|hasta|caduc|codigo|fecha/;
+
+/** How each month's name begins. */
+export const MONTHS = [
+  'jan|ene',
+  'fe[bv]',
+  'ma[ei]?r|mrz',
+  'a[pvb]r',
+  'ma[yi]',
+  'jun|juin',
+  'jul|juil',
+  'aug|ao|ago',
+  'se[pt]',
+  'o[ck]t',
+  'nov',
+  'de[cz]|dic',
+];
+
+/** Words of a sentence that hands over money. */
+export const GIVING =
+  /here is|here's|sent you|received|to spend|enjoy|erhalten|geschenkt|recu|offre|recibido/;
+
+/** What follows an amount that is a monthly fee or a discount. */
+export const NOT_A_BALANCE =
+  /^ ?(off\b|(a|per|pro|par|al) (month|monat|mois|mes)|monthly|rabatt|de (reduction|descuento))/;
+
+/** What small print says just before it names the retailer. */
+export const BEFORE_A_NAME = 'at|at any|[Ii]ssued by|bei|Filialen von|chez|magasins|boutiques|tiendas';
+
+/** The words inside a name that take no capital. */
+export const SMALL_WORDS = phrases('and, of, the, und, et, de, du, des, d, del, y');

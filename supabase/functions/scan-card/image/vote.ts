@@ -1,0 +1,54 @@
+// Turns several reads of one line into one, and Tesseract's confidences into ones that can be trusted.
+import { DOUBTFUL_BELOW } from '../../_shared/scanContract.ts';
+import { ranked, sum } from '../numbers.ts';
+import type { Word } from '../reading.ts';
+
+/** The confidence of Tesseract's at which doubt ends. It gives most of its misreads more than 0.6. */
+const TRUSTED_FROM = { readOnce: 0.88, unanimous: 0.7, majority: 0.92, disputed: 1 };
+
+const textOf = (words: Word[]): string => words.map(({ text }) => text).join('');
+
+/** Whether a further read would add nothing. */
+export function agree(reads: Word[][]): boolean {
+  return reads.length > 1 && new Set(reads.map(textOf)).size === 1;
+}
+
+function rescaled(confidence: number, trustedFrom: number): number {
+  return confidence < trustedFrom
+    ? (DOUBTFUL_BELOW * confidence) / trustedFrom
+    : DOUBTFUL_BELOW + ((1 - DOUBTFUL_BELOW) * (confidence - trustedFrom)) / (1.001 - trustedFrom);
+}
+
+/** The confidence of each read that has the same characters in this word's place, however it spaced them. */
+function supportFor(word: Word, reads: Word[][]): number[] {
+  return reads.flatMap((read) => {
+    const there = read.filter(({ left, right }) => left < word.right && right > word.left);
+    const same = there.find(({ text }) => text === word.text);
+    if (same) return same.confidence;
+    const joined = textOf(there);
+    const isRespaced = joined.includes(word.text) && joined.length !== word.text.length + 1;
+    return isRespaced ? Math.min(...there.map(({ confidence }) => confidence)) : [];
+  });
+}
+
+export function vote(reads: Word[][]): Word[] {
+  const scoreOf = (read: Word[]): number =>
+    sum(
+      read.map(
+        (word) => word.text.length * sum(supportFor(word, reads).map((confidence) => 0.3 + confidence)),
+      ),
+    ) / Math.max(1, textOf(read).length);
+  const [best = []] = ranked(reads, scoreOf);
+  return best.map((word) => {
+    const support = supportFor(word, reads);
+    const standing =
+      reads.length === 1
+        ? 'readOnce'
+        : support.length === reads.length
+          ? 'unanimous'
+          : support.length > reads.length / 2
+            ? 'majority'
+            : 'disputed';
+    return { ...word, confidence: rescaled(Math.max(word.confidence, ...support), TRUSTED_FROM[standing]) };
+  });
+}

@@ -1,0 +1,92 @@
+// Card numbers are often set with slashed or dotted zeros, which Tesseract confidently reads as 8, 6 or @.
+// Such a zero is the only character that is round all the way and has ink at its centre, so it can be redrawn plain.
+import { centreOf, heightOf, middleOf, widthOf } from '../box.ts';
+import { quantile } from '../numbers.ts';
+import { blobsOf, type Blob, type Run } from './blobs.ts';
+import type { Grey } from './grey.ts';
+
+const INK_BELOW = 140;
+/** As a share of the height. The waist of an 8 and the mouth of a 6 cut deeper. */
+const MAX_DENT = 0.035;
+
+function darkRuns({ pixels, width, height }: Grey): Run[] {
+  const runs: Run[] = [];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const left = x;
+      while (x < width && pixels[y * width + x]! < INK_BELOW) x++;
+      if (x > left) runs.push({ y, left, right: x });
+    }
+  }
+  return runs;
+}
+
+/** For each of the four sides, how far in from the box the ink begins. */
+function outlinesOf(blob: Blob): number[][] {
+  const side = (length: number): number[] => new Array<number>(length).fill(Infinity);
+  const [west, east, north, south] = [
+    side(heightOf(blob)),
+    side(heightOf(blob)),
+    side(widthOf(blob)),
+    side(widthOf(blob)),
+  ];
+  for (const { y, left, right } of blob.runs) {
+    const row = y - blob.top;
+    west[row] = Math.min(west[row]!, left - blob.left);
+    east[row] = Math.min(east[row]!, blob.right - right);
+    for (let column = left - blob.left; column < right - blob.left; column++) {
+      north[column] = Math.min(north[column]!, row);
+      south[column] = Math.min(south[column]!, blob.bottom - 1 - y);
+    }
+  }
+  return [west, east, north, south];
+}
+
+function deepestDent(outline: number[]): number {
+  return Math.max(
+    ...outline.map(
+      (depth, i) => depth - Math.max(Math.min(...outline.slice(0, i + 1)), Math.min(...outline.slice(i))),
+    ),
+  );
+}
+
+function isMarkedZero(blob: Blob): boolean {
+  const [width, height] = [widthOf(blob), heightOf(blob)];
+  if (width < 0.35 * height || width > height) return false;
+  const crossesCentre = ({ y, left, right }: Run): boolean =>
+    Math.abs(y - middleOf(blob)) < 0.1 * height && left <= centreOf(blob) && right >= centreOf(blob);
+  // A solid shape has one run in each row.
+  if (blob.runs.length < 1.25 * height || !blob.runs.some(crossesCentre)) return false;
+  const outlines = outlinesOf(blob);
+  const isFull = (outline: number[]): boolean =>
+    [0.3, 0.7].every((share) => outline[Math.floor(share * outline.length)]! < 0.14 * height);
+  return outlines.every(
+    (outline) => isFull(outline) && deepestDent(outline) <= Math.max(1, MAX_DENT * height),
+  );
+}
+
+function drawZero({ pixels, width }: Grey, blob: Blob): void {
+  const stroke = Math.max(
+    3,
+    quantile(
+      blob.runs.map(({ left, right }) => right - left),
+      0.3,
+    ),
+  );
+  // Kept narrow, so that it is not read as the letter O.
+  const [across, down] = [Math.min(widthOf(blob), 0.64 * heightOf(blob)) / 2, heightOf(blob) / 2];
+  for (let y = blob.top - 1; y <= blob.bottom; y++) {
+    for (let x = blob.left - 1; x <= blob.right; x++) {
+      const [dx, dy] = [Math.abs(x + 0.5 - centreOf(blob)), Math.abs(y + 0.5 - middleOf(blob))];
+      const isWithin = (inset: number): boolean =>
+        (dx / (across - inset)) ** 2.4 + (dy / (down - 0.85 * inset)) ** 2.4 <= 1;
+      pixels[y * width + x] = isWithin(0) && !isWithin(Math.min(stroke, 0.5 * across)) ? 0 : 255;
+    }
+  }
+}
+
+export function redrawZeros(line: Grey): void {
+  const blobs = blobsOf(darkRuns(line));
+  const capHeight = quantile(blobs.map(heightOf), 0.75);
+  for (const blob of blobs) if (heightOf(blob) > 0.82 * capHeight && isMarkedZero(blob)) drawZero(line, blob);
+}
