@@ -1,0 +1,2 @@
+/** A file that leaves the app. */
+export type OutgoingFile = { name: string; mimeType: string; text: string };
