@@ -3,7 +3,15 @@ import { secrets } from '@/device/secrets';
 import { keptIn } from '@/lib/account/secretStore';
 import { createQueue } from '@/lib/tasks';
 
-const DEFAULTS = { appLock: false, scanNoticeSeen: false };
+const DEFAULTS = {
+  appLock: false,
+  scanNoticeSeen: false,
+  notificationsAsked: false,
+  discreetReminders: false,
+  pauseAdviceSeen: false,
+  /** The last few notifications opened, because Android can report a tap again at a later launch. */
+  openedNotices: [] as string[],
+};
 
 /** What holds for this device alone. Kept with the secrets, so that editing the app's files cannot lift the lock. */
 export type DeviceSettings = typeof DEFAULTS;

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
+import { statusOf } from '@/lib/cards/card';
 import type { CardFormValues } from '@/lib/cards/cardForm';
+import { dateIn, ExpiryInput } from './ExpiryInput';
+import { OffsetChips } from './OffsetChips';
+import { ReminderPreview } from './ReminderPreview';
 
 type Choice = Pick<CardFormValues, 'expiresOn' | 'neverExpires' | 'reminderOffsets'>;
 
@@ -11,6 +15,26 @@ type Props = {
   warning?: string;
 };
 
-export function ExpiryFields(_: Props): ReactNode {
-  return null;
+export function ExpiryFields({ card, ...input }: Props): ReactNode {
+  const { value, onChange } = input;
+  const setOffsets = (reminderOffsets: Choice['reminderOffsets']): void => onChange({ reminderOffsets });
+  const previewed = {
+    ...card,
+    retailer: card.retailer.trim() || 'Your',
+    status: statusOf(false, card.balanceMinor),
+    expiresOn: dateIn(value),
+    reminderOffsets: value.reminderOffsets,
+    snoozedUntil: null,
+  };
+  return (
+    <>
+      <ExpiryInput {...input} />
+      {!value.neverExpires && (
+        <>
+          <OffsetChips value={value.reminderOffsets} onChange={setOffsets} />
+          <ReminderPreview card={previewed} onOffsets={setOffsets} />
+        </>
+      )}
+    </>
+  );
 }
