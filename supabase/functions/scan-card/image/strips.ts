@@ -1,14 +1,5 @@
 // Finds where the photo's lines of text lie, without reading them.
-import {
-  around,
-  centreOf,
-  heightOf,
-  middleOf,
-  sharedHeight,
-  sharedWidth,
-  widthOf,
-  type Box,
-} from '../box.ts';
+import { around, centreOf, heightOf, sharedHeight, sharedWidth, widthOf, type Box } from '../box.ts';
 import { median, ranked } from '../numbers.ts';
 import { chainsOf, type Chain } from './chains.ts';
 import { textDirection } from './direction.ts';
