@@ -23,7 +23,7 @@ export default function TabsLayout(): ReactNode {
         tabBarActiveTintColor: colors.brand,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typeScale.caption,
+        tabBarLabelStyle: { ...typeScale.caption, fontFamily: 'System' },
         tabBarAllowFontScaling: false,
         tabBarStyle: {
           height: BAR_HEIGHT + bottom,

@@ -102,7 +102,7 @@ export const shadow = {
   small: '0 1px 2px rgba(0, 0, 0, 0.05)',
   medium: '0 2px 8px rgba(0, 0, 0, 0.08)',
   large: '0 4px 16px rgba(0, 0, 0, 0.1)',
-  stacked: '0 -3px 10px rgba(0, 0, 0, 0.22)',
+  stacked: '0 -6px 8px -4px rgba(0, 0, 0, 0.28)',
 } as const;
 
 export const typeScale = {

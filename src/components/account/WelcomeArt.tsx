@@ -15,7 +15,7 @@ export function WelcomeArt(): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const tall = useWindowDimensions().height >= TALL_SCREEN;
-  const padding = tall ? 56 : space.lg;
+  const padding = tall ? 68 : space.lg;
   return (
     <GradientFill
       gradient={brandGradient}
@@ -53,7 +53,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomRightRadius: radius.sheet,
   },
   card: { marginHorizontal: space.md, paddingBottom: 76, boxShadow: shadow.stacked },
-  behind: { marginBottom: -66, transform: [{ rotate: '-5deg' }] },
+  behind: { marginBottom: -54, transform: [{ rotate: '-5deg' }] },
   inFront: { marginBottom: -40, transform: [{ rotate: '3deg' }] },
   notification: { borderRadius: radius.panel, backgroundColor: colors.surface, boxShadow: shadow.large },
 }));

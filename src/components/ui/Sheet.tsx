@@ -5,7 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { createContext, use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, TOUCH_SIZE } from '@/constants/theme';
@@ -104,6 +104,8 @@ function SheetLayer({
           ref={sheet}
           animationConfigs={SLIDE}
           topInset={insets.top + space.lg}
+          detached
+          enableOverDrag={false}
           enablePanDownToClose={!pinned}
           keyboardBlurBehavior="restore"
           onChange={(index) => index >= 0 && setArrived(true)}
@@ -129,7 +131,7 @@ function SheetLayer({
                   )}
                 </View>
                 {subject ? (
-                  <Text variant="detail" color="muted">
+                  <Text variant="detail" color="muted" style={styles.subject}>
                     {subject}
                   </Text>
                 ) : null}
@@ -162,7 +164,8 @@ function Handle(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  layer: { position: 'absolute', inset: 0 },
+  // `detached` leaves the clipping to this layer. A browser scrolls a merely hidden overflow to reach a focused field.
+  layer: { position: 'absolute', inset: 0, overflow: Platform.select({ web: 'clip' as 'hidden' }) },
   leaving: { pointerEvents: 'none' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   background: {
@@ -182,5 +185,6 @@ const useStyles = themedStyles((colors) => ({
   content: { gap: space.md, paddingHorizontal: space.lg },
   heading: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.md },
   title: { flex: 1 },
+  subject: { marginTop: -space.xs },
   close: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
 }));
