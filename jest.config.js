@@ -18,7 +18,7 @@ const onPhone = (platform) => ({
   testMatch: ['<rootDir>/test/screens/**/*.test.tsx', '<rootDir>/src/device/**/*.test.tsx'],
   setupFiles: ['<rootDir>/test/screens/setup.js'],
   transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
-    (pattern) => pattern.replace('(?!(', '(?!(uuid|'),
+    (pattern) => pattern.replace('(?!(', '(?!(uuid|country-to-currency|'),
   ),
 });
 

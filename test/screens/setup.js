@@ -17,7 +17,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 // The preset's own versions of these three return zeros, store nothing and report no level.
-jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
@@ -48,3 +50,6 @@ jest.mock('@/lib/supabase/client', () => ({ SESSION_KEY: 'session', connect: () 
 jest.mock('@/lib/supabase/auth', () => require('./backend').auth);
 jest.mock('@/lib/supabase/profiles', () => require('./backend').profiles);
 jest.mock('@/lib/supabase/records', () => require('./backend').records);
+
+// Importing it throws under the Android preset.
+jest.mock('expo-notifications', () => ({}));

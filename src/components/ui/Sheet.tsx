@@ -4,7 +4,16 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,6 +50,7 @@ export const CountSheets = createContext<(update: (openSheets: number) => number
 const SLIDE = { duration: 220 };
 
 export function Sheet(props: SheetProps): ReactNode {
+  const id = useId();
   // Outlasts `open` by the slide down. Each opening has its own number, and so its own fresh content.
   const [showing, setShowing] = useState({ open: false, mounted: false, opening: 0 });
   if (props.open !== showing.open) {
@@ -55,7 +65,7 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     showing.mounted && (
       <Portal>
-        <SheetLayer key={showing.opening} {...props} />
+        <SheetLayer key={`${id}.${showing.opening}`} {...props} />
       </Portal>
     )
   );
