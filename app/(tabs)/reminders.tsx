@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
+import { RemindersTab } from '@/components/reminders/RemindersTab';
+import { useReminderStore } from '@/stores/reminderStore';
 
 export default function RemindersScreen(): ReactNode {
-  return null;
+  const announcedIds = useReminderStore((state) => state.announcedIds);
+  // A tapped notification starts the tab afresh, at the top of its agenda.
+  return <RemindersTab key={announcedIds.join()} announcedIds={announcedIds} />;
 }

@@ -1,11 +1,14 @@
 import { create } from 'zustand';
 import { notifier } from '@/device/notifier';
 import { notifierHost } from '@/device/notifierHost';
+import { shareFile } from '@/device/shareFile';
 import { nextMorningAt } from '@/lib/reminders/mornings';
 import type { Notice } from '@/lib/reminders/notifier';
 import type { PlanInput } from '@/lib/reminders/plan';
 import { NO_SCHEDULE, Scheduler, TEST_DELAY_SECONDS, type Schedule } from '@/lib/reminders/scheduler';
+import type { Voice } from '@/lib/reminders/wording';
 import { together } from '@/lib/together';
+import { calendarFile } from '@/lib/transfer/calendarFile';
 import { changeDeviceSettings, useDeviceSettingsStore, type DeviceSettings } from './deviceSettingsStore';
 import { usePresenceStore } from './presenceStore';
 import { useSyncStore } from './syncStore';
@@ -69,7 +72,8 @@ export function watchReminders(): () => void {
       if (state.discreetReminders !== before.discreetReminders) rescheduleSoon();
     }),
     usePresenceStore.subscribe((state, before) => {
-      if (before.foreground && !state.foreground) useReminderStore.setState({ announcedIds: [] });
+      if (before.foreground && !state.foreground)
+        useReminderStore.setState({ announcedIds: NO_TAP.announcedIds });
       const movedOn = state.today !== before.today || nextMorningAt(state.now) !== nextMorningAt(before.now);
       // The clock moves each minute, which is also how often a failure is tried again.
       if (movedOn || state.foreground !== before.foreground || useReminderStore.getState().failed)
@@ -114,4 +118,8 @@ export function takeTappedCards(): string[] | null {
   remember({ openedNotices: [key, ...openedNotices].slice(0, TAPS_REMEMBERED) });
   if (tapped.cardIds.length > 1) useReminderStore.setState({ announcedIds: tapped.cardIds });
   return tapped.cardIds;
+}
+
+export function shareCalendar(voice: Voice): Promise<void> {
+  return shareFile(calendarFile(useWalletStore.getState().cards, Date.now(), voice));
 }

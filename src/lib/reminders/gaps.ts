@@ -39,15 +39,10 @@ export function offsetsToOffer(
 
 export type Snooze = { label: string; date: CalendarDate };
 
-const SNOOZES = [
-  { label: 'tomorrow', days: 1 },
-  { label: 'in 3 days', days: 3 },
-];
-
-/** The extra mornings that a card can be given. None falls after its expiry. */
-export function snoozesFor({ status, expiresOn }: Timing, today: CalendarDate): Snooze[] {
+/** The extra mornings that a card can be given, and the one it has. None falls after its expiry. */
+export function snoozesFor({ status, expiresOn, snoozedUntil }: Timing, today: CalendarDate): Snooze[] {
   if (status !== 'active' || expiresOn === null) return [];
-  return SNOOZES.map(({ label, days }) => ({ label, date: addDays(today, days) })).filter(
-    ({ date }) => date <= expiresOn,
-  );
+  return (snoozedUntil === addDays(today, 2) ? [1, 2, 3] : [1, 3])
+    .map((days) => ({ label: days === 1 ? 'Tomorrow' : `In ${days} days`, date: addDays(today, days) }))
+    .filter(({ date }) => date <= expiresOn);
 }
