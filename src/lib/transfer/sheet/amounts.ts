@@ -1,0 +1,100 @@
+import { currencyOf } from '../../cards/currencies';
+import { parseAmount } from '../../cards/money';
+import type { DecimalMark, Region } from '../../cards/region';
+import { UserError } from '../../userError';
+import { quoted } from '../reading';
+import { isBlank } from './cells';
+import { currenciesFor, currencyNamed, signInHeader } from './currencySigns';
+import type { Ask, ColumnText } from './questions';
+
+type Money = { balanceMinor: number | null; currency: string };
+
+const LONGEST_AMOUNT = 60;
+const DIGIT = '\\d\\u0660-\\u0669\\u06f0-\\u06f9\\u0966-\\u096f\\uff10-\\uff19';
+const SIGNED = new RegExp(
+  `^([^${DIGIT}]*?)((?:\\B[.,])?[${DIGIT}](?:.*[${DIGIT}])?)(?:[.,][-–—]*)?([^${DIGIT}]*)$`,
+);
+// One and a bit, or more than a thousand.
+const EITHER = /^[1-9]\d{0,2}([.,])\d{3}$/;
+
+const otherMark = (mark: DecimalMark): DecimalMark => (mark === '.' ? ',' : '.');
+
+/** Parts "€ 25,-", "12€50" or "$18.50 CAD" into the figure and whatever stands around it. */
+function partsOf(cell: string): { figure: string; sign: string } | null {
+  if (cell.length > LONGEST_AMOUNT) return null;
+  const usual = cell
+    .replace(/^(\d+) ?€ ?(\d\d)$/, '$1,$2€')
+    // A spreadsheet's accounting format writes zero as a dash.
+    .replace(/^([$€£]) *-$|^- *([$€£])$/, '0 $1$2');
+  const [, before, figure, after] = SIGNED.exec(usual) ?? [];
+  return figure ? { figure, sign: `${before} ${after}`.trim() } : null;
+}
+
+function decimalMarkIn(figure: string): DecimalMark[] {
+  const decimals = /([.,])\d{1,2}$/.exec(figure) ?? /^(?:0|\d{4,})([.,])\d+$/.exec(figure);
+  if (decimals) return [decimals[1] as DecimalMark];
+  const groups = /([.,])\d{3}[.,]/.exec(figure);
+  return groups ? [otherMark(groups[1] as DecimalMark)] : [];
+}
+
+export function minorUnitsOf(figure: string, currency: string, mark: DecimalMark): number {
+  const isExponent = /^\d([.,]\d{1,14})?E[+-]?\d\d?$/i.test(figure);
+  const { minor, error } = isExponent
+    ? parseAmount(String(Number(figure.replace(',', '.'))), currency)
+    : parseAmount(EITHER.test(figure) ? figure.replace(otherMark(mark), '') : figure, currency, mark);
+  if (error !== undefined) throw new UserError(`The balance ${quoted(figure)} cannot be read. ${error}`);
+  return minor;
+}
+
+/** Reads the cells of a balance column. The column as a whole settles what "1.234" means; failing that, the user does. */
+export function moneyReader(
+  column: ColumnText,
+  separator: string,
+  region: Region,
+): (cell: string, currencyCell: string, ask: Ask) => Money {
+  const headerSign = signInHeader(column.header);
+  const shown = [...new Set(column.cells.flatMap((cell) => decimalMarkIn(partsOf(cell)?.figure ?? '')))];
+  // Spreadsheets separate with semicolons where the comma is taken for decimals.
+  const usual = separator === ';' ? ',' : '.';
+
+  function markFor(figure: string, currency: string, ask: Ask): DecimalMark {
+    const lone = EITHER.exec(figure)?.[1] as DecimalMark | undefined;
+    const { digits } = currencyOf(currency);
+    if (!lone) return usual;
+    if (shown[0] && shown.length === 1) return shown[0];
+    if (digits === 0) return otherMark(lone);
+    if (shown.length === 0 && usual === (digits === 3 ? lone : region.decimalMark)) return usual;
+    const options = [
+      { value: otherMark(lone), label: `${figure.replace(lone, '')} ${currency}` },
+      { value: lone, label: `About ${Math.round(Number(figure.replace(lone, '.')))} ${currency}` },
+    ];
+    return ask(
+      'decimalMark',
+      `How much is the balance ${quoted(figure)}?`,
+      digits === 3 ? options.reverse() : options,
+    );
+  }
+
+  return (cell, currencyCell, ask) => {
+    const stated = isBlank(currencyCell) ? '' : currencyCell;
+    const unsigned = stated || headerSign;
+    const likely = unsigned ? currencyNamed(unsigned, region.currency) : region.currency;
+    if (isBlank(cell)) return { balanceMinor: null, currency: likely };
+
+    const parts = partsOf(cell);
+    if (parts && /[-−–]|^\(.*\)$/.test(cell.startsWith('(') ? cell : parts.sign)) {
+      throw new UserError(`The balance ${quoted(cell)} is negative.`);
+    }
+    if (!parts || (parts.sign && currenciesFor(parts.sign).length === 0)) {
+      throw new UserError(`The balance ${quoted(cell)} is not an amount. Write a number, or leave it empty.`);
+    }
+    const currency = parts.sign ? currencyNamed(parts.sign, likely) : likely;
+    if (stated && currency !== likely) {
+      throw new UserError(`The balance ${quoted(cell)} is not in the row’s currency, ${likely}.`);
+    }
+    return {
+      balanceMinor: minorUnitsOf(parts.figure, currency, markFor(parts.figure, currency, ask)),
+      currency,
+    };
+  };
+}
