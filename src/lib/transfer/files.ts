@@ -21,3 +21,9 @@ export function checkCardCount(count: number): void {
     );
   }
 }
+
+export class UnreadableFileError extends UserError {
+  constructor() {
+    super('That file could not be read. If it is in the cloud, download it to this device first.');
+  }
+}
