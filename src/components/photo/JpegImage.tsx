@@ -1,0 +1,22 @@
+import { useMemo, type ReactNode } from 'react';
+import { Image, type ImageProps } from 'react-native';
+import { toBase64, type Bytes } from '@/lib/vault/crypto';
+
+type Props = Pick<ImageProps, 'style' | 'resizeMode'> & {
+  jpeg: Bytes;
+  /** Without one the picture is decoration. */
+  label?: string;
+};
+
+/** Draws from memory, so that no plain copy of the photo is ever a file. */
+export function JpegImage({ jpeg, label, resizeMode = 'contain', style }: Props): ReactNode {
+  const source = useMemo(() => ({ uri: `data:image/jpeg;base64,${toBase64(jpeg)}` }), [jpeg]);
+  return (
+    <Image
+      {...{ source, resizeMode, style }}
+      accessible={Boolean(label)}
+      aria-label={label}
+      aria-hidden={!label}
+    />
+  );
+}
