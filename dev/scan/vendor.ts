@@ -9,6 +9,9 @@ const SOURCES: Record<VendorFile, string> = {
   'zxing_reader.wasm': 'zxing-wasm/dist/reader/zxing_reader.wasm',
   'tesseract-core.wasm': 'tesseract-wasm/dist/tesseract-core.wasm',
   'eng.traineddata': '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz',
+  'deu.traineddata': '@tesseract.js-data/deu/4.0.0_best_int/deu.traineddata.gz',
+  'fra.traineddata': '@tesseract.js-data/fra/4.0.0_best_int/fra.traineddata.gz',
+  'spa.traineddata': '@tesseract.js-data/spa/4.0.0_best_int/spa.traineddata.gz',
 };
 
 /** Unpacked here, so that no scan spends its CPU time on that. */

@@ -1,5 +1,6 @@
+import { IN_DOUBT } from './found.ts';
 import { spansIn, withoutOverlaps, type Row, type Span } from './rows.ts';
-import { asDigits } from './text.ts';
+import { asDigits } from '../text.ts';
 
 /** `currencies` are those that its sign can mean, the commonest first. */
 export type PrintedAmount = Span & { type: 'amount'; major: number; currencies: string[] };
@@ -28,14 +29,16 @@ const SIGNS: Record<string, string[]> = {
 };
 
 const SIGN = Object.keys(SIGNS).join('|').replaceAll('$', '\\$');
-// A typewriter face leaves spaces around the decimal mark. "50,-" is German for 50.00.
-const NUMBER = String.raw`([1-9]\d{0,2}(?:[.,']\d{3}| 000)+|\d[\dO]{0,5})(?: ?[.,] ?([\dO]{2})|[.,]-)?(?!\d)`;
+// A narrow 1 or a typewriter's decimal mark is often read with a space beside it. "50,-" is German for 50.00.
+const WHOLE = String.raw`[1-9]\d{0,2}(?:[.,']\d{3}| 000)+|1 \d{1,3}(?=[.,]\d\d| ?€|$)|\d[\dO]{0,5}`;
+const NUMBER = String.raw`(${WHOLE})(?: ?[.,']{1,2} ?([\dO]{2})|[.,]-)?(?!\d)`;
 
 const SIGN_FIRST = new RegExp(
   String.raw`(?<![\w-])(${SIGN}) {0,2}${NUMBER}(?: ?(${CODES.join('|')}))?(?![a-z])`,
   'gi',
 );
 const SIGN_LAST = new RegExp(String.raw`(?<![\w.,-])${NUMBER} {0,2}(${SIGN})(?![\w-])`, 'gi');
+const S_FOR_DOLLAR = /(?<=^|[a-z:] )[S§](\d{0,2}[05]|\d{1,3}(?=\.))(?:\.(\d\d))?$/g;
 const UNSIGNED = /(?<![\w.,-])(\d{1,4})[.,](\d\d)(?![\w-]|[.,]\d)/g;
 
 function amount(whole = '', decimals = '', sign = ''): Omit<PrintedAmount, keyof Span> {
@@ -54,6 +57,10 @@ export function amountsIn(row: Row): PrintedAmount[] {
       amount(whole, decimals, code || sign),
     ),
     ...signLast,
+    ...spansIn(row, row.text, S_FOR_DOLLAR, ([, whole, decimals]) => ({
+      ...amount(whole, decimals, '$'),
+      confidence: IN_DOUBT,
+    })),
     ...spansIn(row, row.text, UNSIGNED, ([, whole, decimals]) => amount(whole, decimals)),
   ]);
 }

@@ -15,8 +15,9 @@ function isCandidate({ label, row, currencies, end }: Amount): boolean {
   if (NOT_A_BALANCE.test(row.folded.slice(end))) return false;
   if (label) return label.kind === 'amount';
   // Money in a sentence is a fee, unless the sentence hands it over.
+  const isSentence = (row.text.match(/\p{L}{3,}/gu)?.length ?? 0) >= 4;
   return (
-    currencies.length > 0 && (!isProse(row) || GIVING.test(row.folded) || row.folded.search(CARD_TITLE) >= 0)
+    currencies.length > 0 && (!isSentence || GIVING.test(row.folded) || row.folded.search(CARD_TITLE) >= 0)
   );
 }
 
@@ -40,6 +41,7 @@ export function findBalance(
 
   const { major, currencies, confidence } = best;
   const currency = currencies.includes(hints.currency) ? hints.currency : currencies[0];
+  const decimals = decimalsOf(currency ?? hints.currency);
   const isContested = others.some(
     (other) => other.major !== major && scoreOf(best) - scoreOf(other) < CLOSE_SCORES,
   );
@@ -47,12 +49,18 @@ export function findBalance(
   const hasOtherCurrency = amounts.some(
     (other) => other.currencies.length > 0 && !other.currencies.includes(currency ?? ''),
   );
+  // A digit just outside it, or thousands that are not round, suggest a lost decimal mark.
+  const { text } = best.row;
+  const isGarbled =
+    /\d\W{0,3}$/.test(text.slice(0, best.start)) ||
+    /^[.,' ]{0,2}\d(?!\d\d)/.test(text.slice(best.end)) ||
+    (major >= 1000 && !/[.,]/.test(best.text) && decimals > 0);
   const isGuess = currencies.length > 1 && currency !== hints.currency;
   return {
     balanceMinor: found(
-      Math.round(major * 10 ** decimalsOf(currency ?? hints.currency)),
+      Math.round(major * 10 ** decimals),
       confidence,
-      isContested || isSmallPrint || !currency,
+      isContested || isGarbled || isSmallPrint || !currency,
     ),
     currency: currency ? found(currency, confidence, hasOtherCurrency || isGuess || isSmallPrint) : undefined,
   };

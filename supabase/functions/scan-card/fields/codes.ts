@@ -1,5 +1,5 @@
 import { spansIn, type Row, type Span } from './rows.ts';
-import { asDigits } from './text.ts';
+import { asDigits } from '../text.ts';
 
 /** `isRepaired` says that letters in it were taken for the digits that they resemble. */
 export type PrintedCode = Span & { type: 'code'; code: string; isRepaired: boolean };

@@ -1,6 +1,6 @@
 import type { ScanHints } from '../../_shared/scanContract.ts';
 import { spansIn, withoutOverlaps, type Row, type Span } from './rows.ts';
-import { asDigits, fold } from './text.ts';
+import { asDigits, fold } from '../text.ts';
 import { MONTHS } from './vocabulary.ts';
 
 export type DateOrder = ScanHints['dateOrder'];

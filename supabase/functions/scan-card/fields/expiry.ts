@@ -1,10 +1,10 @@
 import type { ScanHints } from '../../_shared/scanContract.ts';
+import { languageOf } from '../language.ts';
 import { ranked } from '../numbers.ts';
 import type { DateOrder, PrintedDate } from './dates.ts';
 import { found, type Found } from './found.ts';
 import type { Row } from './rows.ts';
 import { valuesOf, type Value } from './values.ts';
-import { DAY_FIRST_LANGUAGE } from './vocabulary.ts';
 
 export type DateClues = { rows: Row[]; hints: ScanHints; currency?: string; today: string };
 
@@ -13,7 +13,7 @@ const MOST_YEARS_AHEAD = 12;
 
 /** The order that the card itself shows, by its language or by a date that works only one way. */
 function orderShown(dates: PrintedDate[], rows: Row[]): DateOrder | undefined {
-  if (rows.some(({ folded }) => DAY_FIRST_LANGUAGE.test(folded))) return 'dmy';
+  if (languageOf(rows.map(({ text }) => text).join(' ')) !== 'eng') return 'dmy';
   const telling = dates.find(({ meanings }) => Boolean(meanings.dmy) !== Boolean(meanings.mdy));
   return telling && (telling.meanings.dmy ? 'dmy' : 'mdy');
 }

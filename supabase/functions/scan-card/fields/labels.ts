@@ -1,7 +1,7 @@
 import { ranked } from '../numbers.ts';
 import { spanOf, withoutOverlaps, type Row, type Span } from './rows.ts';
-import { editDistance, squeeze } from './text.ts';
-import { LABELS, NUMBER_WORD, type LabelKind } from './vocabulary.ts';
+import { editDistance, squeeze } from '../text.ts';
+import { LABELS, SPELLINGS, type LabelKind } from './vocabulary.ts';
 
 export type Label = Span & { kind: LabelKind };
 
@@ -16,12 +16,11 @@ const slipsAllowed = (length: number): number => (length >= 9 ? 2 : length >= 6 
 
 /** Longer labels win, so that "order number" is not taken for "number". Spaces are ignored, as they get lost. */
 export function labelsIn(row: Row): Label[] {
-  const tokens = [...row.folded.matchAll(/n\.?[°º*]|(?<![a-z\d])[a-z]+(?![a-z]|\d+[a-z])|#/g)];
+  const tokens = [...row.folded.matchAll(/\bn\.?[°º*®]|(?<![a-z\d])[a-z]+(?![a-z]|\d+[a-z])|#/g)];
   const found = tokens.flatMap((first, i) => {
     let letters = '';
     return tokens.slice(i, i + MOST_WORDS).flatMap(({ 0: token, index }) => {
-      // The English model reads ü as ii.
-      letters += NUMBER_WORD.test(token) ? 'no' : token.replace('ii', 'u');
+      letters += SPELLINGS.find(([, variants]) => variants.test(token))?.[0] ?? token;
       return KNOWN.flatMap((known) => {
         const allowed = slipsAllowed(known.letters.length);
         if (Math.abs(known.letters.length - letters.length) > allowed) return [];

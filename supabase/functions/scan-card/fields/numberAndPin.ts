@@ -3,7 +3,7 @@ import { ranked } from '../numbers.ts';
 import type { Barcode } from '../reading.ts';
 import { found, type Found } from './found.ts';
 import { isProse } from './rows.ts';
-import { editDistance } from './text.ts';
+import { editDistance } from '../text.ts';
 import { LONGEST_PIN, SHORTEST_NUMBER, valuesOf, type Value, type ValueOf } from './values.ts';
 
 type Code = ValueOf<'code'>;

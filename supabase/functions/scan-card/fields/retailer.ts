@@ -5,7 +5,7 @@ import { median, ranked, ratio } from '../numbers.ts';
 import { found, type Found } from './found.ts';
 import type { Label } from './labels.ts';
 import { isProse, overlaps, spansIn, type Row, type Span } from './rows.ts';
-import { editDistance, fold, squeeze } from './text.ts';
+import { editDistance, fold, squeeze } from '../text.ts';
 import type { Value } from './values.ts';
 import { BEFORE_A_NAME, CARD_TITLE, NOT_IN_A_NAME, SMALL_WORDS } from './vocabulary.ts';
 
@@ -27,9 +27,9 @@ const MENTION = new RegExp(
   'gu',
 );
 
-/** The row with "gift card" blanked out, and the "your" and "from" that go with it. */
-function withoutTitle({ text, folded }: Row): string {
-  const blanked = folded
+/** With "gift card" blanked out by tabs, and the "your" and "from" that go with it. */
+function withoutTitle(text: string): string {
+  const blanked = fold(text)
     .replace(CARD_TITLE, (title) => '\t'.repeat(title.length))
     .replace(/^(your|ihr|dein|votre|tu) (?=.*\t)|\t (from|von|de) /g, (word) => '\t'.repeat(word.length));
   return text.replace(/[^]/g, (character, at: number) => (blanked[at] === '\t' ? '\t' : character));
@@ -51,7 +51,7 @@ function headings(rows: Row[], values: Value[], labels: Label[]): Span[] {
   );
   return rows
     .filter((row) => !isProse(row) && !/[@:]|\.[a-z]{2}|[!?,]$/.test(row.text))
-    .flatMap((row) => spansIn(row, withoutTitle(row), WORDS, () => ({})))
+    .flatMap((row) => spansIn(row, withoutTitle(row.text), WORDS, () => ({})))
     .filter((span) => isNameLike(span) && !fields.some((field) => overlaps(field, span)))
     .filter(
       (span) => !labels.some((label) => overlaps(label, span) && label.text.length > 0.6 * span.text.length),
@@ -61,10 +61,9 @@ function headings(rows: Row[], values: Value[], labels: Label[]): Span[] {
 function namesIn(rows: Row[], values: Value[], labels: Label[]): Name[] {
   const usualHeight = median(rows.map(heightOf));
   const nameOf = (...parts: Span[]): Name => ({
-    text: parts
-      .map(({ text }) => text)
-      .join(' ')
-      .replace(/[-.' ]+$/, ''),
+    text: withoutTitle(parts.map(({ text }) => text).join(' '))
+      .trim()
+      .replace(/[-.' ]*(\t.*)?$/, ''),
     confidence: Math.min(...parts.map(({ confidence }) => confidence)),
     size: Math.max(...parts.map(heightOf)) / usualHeight,
     rows: parts.map(({ row }) => row),
@@ -79,7 +78,7 @@ function namesIn(rows: Row[], values: Value[], labels: Label[]): Name[] {
   const spans = headings(rows, values, labels);
   const starts = spans.filter((span) => !spans.some((first) => wrapsTo(first, span)));
   const mentions = rows
-    .flatMap((row) => spansIn(row, withoutTitle(row), MENTION, () => ({})))
+    .flatMap((row) => spansIn(row, withoutTitle(row.text), MENTION, () => ({})))
     .filter(isNameLike);
   return [
     ...starts.map((first) => nameOf(first, ...spans.filter((next) => wrapsTo(first, next)))),

@@ -2,7 +2,7 @@
 import { around, heightOf, sharedHeight, type Box } from '../box.ts';
 import { ranked, ratio } from '../numbers.ts';
 import type { Line, Word } from '../reading.ts';
-import { fold } from './text.ts';
+import { fold } from '../text.ts';
 
 type Range = { start: number; end: number };
 
@@ -34,7 +34,7 @@ function rowOf(line: Line): Row {
     text += word.text;
     return { ...word, start, end: text.length };
   });
-  text = text.replace(/[‘’`´]/g, "'").replace(/[—–~]/g, '-');
+
   return { ...line, text, folded: fold(text), words };
 }
 

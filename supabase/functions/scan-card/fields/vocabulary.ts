@@ -52,7 +52,7 @@ export const LABELS = {
   ),
   otherMoney: phrases(
     'fee, fees, charge, shipping, postage, delivery, tax, minimum, maximum, up to, over, price, paid, order total, save',
-    'gebühr, versand, mindestbestellwert, mindesteinkauf, ersatz',
+    'gebühr, versand, mindestbestellwert, mindesteinkauf, ersatz, gegen',
     'frais, livraison',
     'coste, comisión, gastos, envío, mínima',
   ),
@@ -60,12 +60,15 @@ export const LABELS = {
 
 export type LabelKind = keyof typeof LABELS;
 
-/** The ways to write "number", with what the recogniser makes of N° and #. */
-export const NUMBER_WORD = /^(n\.?[or°º*e]?|num|number|nummer|n[uia]{1,2}mero|#)$/;
+/** Words of labels that are written in many ways, with what the recogniser makes of them. */
+export const SPELLINGS: [string, RegExp][] = [
+  ['no', /^(n\.?[ore°º*®]?|num|number|nummer|n[uia]{1,2}mero|#)$/],
+  ['cvv', /^c+[vwy]+$/],
+];
 
 /** What a card calls itself. It is matched on folded text. */
 export const CARD_TITLE =
-  /\b((e-?|digital )?gift ?(card|certificate|voucher)s?|e-?gift|(e-?)?voucher|(store|merchandise) credit|credit note|\w*-?gutschein(karte)?|geschenkkarte|(e-?)?(carte|cheque|bon)[ -]?cadeau|bon d.achat|(tarjeta|vale|cheque|bono) ?(de )?regalo)\b/g;
+  /\b((e-?|digital )?gift ?(card|certificate|voucher)s?|e-?gift|a gift (for you|for|from)|gift$|(e-?)?voucher|(store|merchandise) credit|credit note|\w*-?gutschein(karte)?|geschenkkarte|(e-?)?(carte|cheque|bon)[ -]?cadeau|bon d.achat|(tarjeta|vale|cheque|bono) ?(de )?regalo)\b/g;
 
 /** Words of greetings, instructions and a phone's own screen, which a retailer's name hardly ever holds. */
 export const NOT_IN_A_NAME = new Set(
@@ -78,10 +81,6 @@ export const NOT_IN_A_NAME = new Set(
     'tu, ti, para, que, feliz, hola, gracias, felicidades, recibidos',
   ),
 );
-
-/** Words that show a card to be German, French or Spanish, all of which put the day first. */
-export const DAY_FIRST_LANGUAGE =
-  /gutschein|geschenk|guthaben|\bbis\b|datum|karten|cadeau|jusqu|valable|montant|de carte|achat|commande|tarjeta|regalo|hasta|caduc|codigo|fecha/;
 
 /** How each month's name begins. */
 export const MONTHS = [

@@ -14,7 +14,7 @@ const DRAWN_AS: Record<string, ScanBarcodeFormat> = {
   UPCA: 'EAN13',
 };
 
-export async function findBarcodes(image: Grey, engines: Engines): Promise<PlacedBarcode[]> {
+async function barcodesIn(image: Grey, engines: Engines): Promise<PlacedBarcode[]> {
   const found = await engines.readBarcodes(toImageData(image), {
     formats: [
       'Code128',
@@ -39,14 +39,33 @@ export async function findBarcodes(image: Grey, engines: Engines): Promise<Place
   }));
 }
 
-/** The photo turned back by `angle`, less any quarter turns. Striped codes read only when they lie nearly level. */
-export function levelled(image: Grey, angle: number): Grey {
-  const tilt = angle - (Math.round(angle / (Math.PI / 2)) * Math.PI) / 2;
+/** Undoes some blur, which otherwise greys out the thinnest bars. */
+function sharpened({ pixels, width, height }: Grey): Grey {
+  const sharp = new Uint8ClampedArray(pixels);
+  for (let at = 2 * width; at < pixels.length - 2 * width; at++)
+    sharp[at] =
+      4 * pixels[at]! -
+      0.75 * (pixels[at - 2]! + pixels[at + 2]! + pixels[at - 2 * width]! + pixels[at + 2 * width]!);
+  return { pixels: new Uint8Array(sharp.buffer), width, height };
+}
+
+/** Striped codes read only when they lie nearly level, so a second try turns the photo by the text's angle. */
+export async function findBarcodes(
+  image: Grey,
+  textAngle: number,
+  engines: Engines,
+): Promise<PlacedBarcode[]> {
+  const found = await barcodesIn(image, engines);
+  if (found.length > 0) return found;
+
   const { width, height } = image;
-  return resampled(image, width, height, ({ x, y }) => {
+  const tilt = textAngle - (Math.round(textAngle / (Math.PI / 2)) * Math.PI) / 2;
+  const inPhoto = ({ x, y }: Point): Point => {
     const from = rotated({ x: x - width / 2, y: y - height / 2 }, tilt);
     return { x: from.x + width / 2, y: from.y + height / 2 };
-  });
+  };
+  const level = await barcodesIn(sharpened(resampled(image, width, height, inPhoto)), engines);
+  return level.map((barcode) => ({ ...barcode, corners: barcode.corners.map(inPhoto) }));
 }
 
 export function covers({ corners }: PlacedBarcode, { x, y }: Point): boolean {

@@ -1,5 +1,5 @@
 // Strings marks together from left to right, as the characters of a line.
-import { around, heightOf, middleOf, sharedHeight, widthOf, type Box } from '../box.ts';
+import { around, heightOf, middleOf, sharedHeight, sharedWidth, widthOf, type Box } from '../box.ts';
 import { ranked, ratio } from '../numbers.ts';
 import type { Mark } from './marks.ts';
 
@@ -42,6 +42,15 @@ function takesSpeck(chain: Growing, mark: Mark): boolean {
   );
 }
 
+function isAccentOn(letter: Mark, mark: Mark): boolean {
+  return (
+    mark.polarity === letter.polarity &&
+    mark.bottom <= letter.top + 1 &&
+    letter.top - mark.top < 0.45 * heightOf(letter) &&
+    sharedWidth(letter, mark) > 0.5 * widthOf(mark)
+  );
+}
+
 function fitOf({ end, reach, letters }: Growing, mark: Mark): number {
   const height = Math.max(heightOf(end), heightOf(mark));
   return (
@@ -52,6 +61,7 @@ function fitOf({ end, reach, letters }: Growing, mark: Mark): number {
 
 export function chainsOf(marks: Mark[]): Chain[] {
   const chains: Growing[] = [];
+  const strays: Mark[] = [];
   let open: Growing[] = [];
   for (const mark of ranked(marks, ({ left }) => -left)) {
     open = open.filter(({ end, reach }) => mark.left - reach < MAX_GAP * heightOf(end));
@@ -73,7 +83,14 @@ export function chainsOf(marks: Mark[]): Chain[] {
       const started = { letters: [mark], specks: [], end: mark, reach: mark.right };
       chains.push(started);
       open.push(started);
-    }
+    } else strays.push(mark);
   }
+  // An accent on a first capital comes before there is a chain to take it.
+  const lone = [
+    ...strays,
+    ...chains.filter(({ letters }) => letters.length <= 2).flatMap(({ letters }) => letters),
+  ];
+  for (const { letters, specks } of chains)
+    if (letters.length > 2) specks.push(...lone.filter((mark) => isAccentOn(letters[0]!, mark)));
   return chains;
 }

@@ -14,6 +14,8 @@ const TILE = 8;
 /** Ink lies this many standard deviations from its surroundings' mean, and enough grey levels not to be noise. */
 const INK_DEVIATIONS = 0.5;
 const INK_LEVELS = 9;
+/** Inside a large bold letter the mean is itself ink, so the strongest share of the range always counts. */
+const SURELY_INK = 0.25;
 /** Fainter than this is a pattern, wood grain or the halo around a character. */
 const MIN_CONTRAST = 28;
 const MIN_AREA = 4;
@@ -21,49 +23,58 @@ const MIN_AREA = 4;
 const MAX_RUNS = 150_000;
 const MAX_MARKS = 3000;
 
-type Tiles = { means: Float32Array; margins: Float32Array; columns: number };
+/** The mean, deviation and extremes of each tile's surroundings. */
+type Tiles = Record<'means' | 'deviations' | 'darkest' | 'lightest', Float32Array> & { columns: number };
 
 function measureTiles({ pixels, width, height }: Grey): Tiles {
-  const [columns, rows] = [Math.ceil(width / TILE), Math.ceil(height / TILE)];
-  const table = (): Float32Array => new Float32Array(columns * rows);
-  const [counts, sums, squares, means, margins] = [table(), table(), table(), table(), table()];
-  // Every other pixel each way is plenty for a mean.
-  for (let y = 0; y < height; y += 2) {
-    for (let x = 0; x < width; x += 2) {
-      const tile = ((y / TILE) | 0) * columns + ((x / TILE) | 0);
-      const value = pixels[y * width + x]!;
-      counts[tile]!++;
-      sums[tile]! += value;
-      squares[tile]! += value * value;
-    }
-  }
-  for (let tile = 0; tile < means.length; tile++) {
-    const row = Math.floor(tile / columns);
-    const column = tile % columns;
-    let count = 0,
-      total = 0,
-      squared = 0;
-    for (let y = Math.max(0, row - 1); y <= Math.min(rows - 1, row + 1); y++) {
-      for (let x = Math.max(0, column - 1); x <= Math.min(columns - 1, column + 1); x++) {
-        count += counts[y * columns + x]!;
-        total += sums[y * columns + x]!;
-        squared += squares[y * columns + x]!;
+  const columns = Math.ceil(width / TILE);
+  const table = (): Float32Array => new Float32Array(columns * Math.ceil(height / TILE));
+  const tiles = { means: table(), deviations: table(), darkest: table(), lightest: table(), columns };
+  for (let tile = 0; tile < tiles.means.length; tile++) {
+    const left = (tile % columns) * TILE;
+    const top = Math.floor(tile / columns) * TILE;
+    let [count, total, squares, darkest, lightest] = [0, 0, 0, 255, 0];
+    // Every third pixel each way is plenty.
+    for (let y = Math.max(0, top - TILE); y < Math.min(height, top + 2 * TILE); y += 3) {
+      for (let x = Math.max(0, left - TILE); x < Math.min(width, left + 2 * TILE); x += 3) {
+        const value = pixels[y * width + x]!;
+        count++;
+        total += value;
+        squares += value * value;
+        darkest = Math.min(darkest, value);
+        lightest = Math.max(lightest, value);
       }
     }
-    const mean = total / count;
-    means[tile] = mean;
-    margins[tile] = INK_DEVIATIONS * Math.sqrt(Math.abs(squared / count - mean * mean));
+    tiles.means[tile] = total / count;
+    tiles.deviations[tile] = Math.sqrt(count * squares - total * total) / count;
+    tiles.darkest[tile] = darkest;
+    tiles.lightest[tile] = lightest;
   }
-  return { means, margins, columns };
+  return tiles;
+}
+
+/** The level, times the polarity, beyond which a pixel of each tile is ink. */
+function thresholdsOf(
+  { means, deviations, darkest, lightest }: Tiles,
+  polarity: Polarity,
+  floor: number,
+): Int16Array {
+  return new Int16Array(means.length).map((_, tile) => {
+    const mean = polarity * means[tile]!;
+    const strongest = polarity === 1 ? lightest[tile]! : -darkest[tile]!;
+    const surelyInk = strongest - SURELY_INK * (lightest[tile]! - darkest[tile]!);
+    return Math.max(mean + floor, Math.min(mean + INK_DEVIATIONS * deviations[tile]!, surelyInk));
+  });
 }
 
 function inkRuns(image: Grey, tiles: Tiles, polarity: Polarity, floor = INK_LEVELS): Run[] {
   const { pixels, width, height } = image;
+  const thresholds = thresholdsOf(tiles, polarity, floor);
   const runs: Run[] = [];
   for (let y = 0; y < height; y++) {
     let left = -1;
     for (let x = 0, tile = ((y / TILE) | 0) * tiles.columns; x < width; tile++) {
-      const threshold = Math.floor(polarity * tiles.means[tile]! + Math.max(floor, tiles.margins[tile]!));
+      const threshold = thresholds[tile]!;
       for (const end = Math.min(width, x + TILE); x < end; x++) {
         if (polarity * pixels[y * width + x]! > threshold) {
           if (left < 0) left = x;

@@ -3,6 +3,7 @@ import { around, centreOf, heightOf, sharedHeight, sharedWidth, widthOf, type Bo
 import { median, ranked } from '../numbers.ts';
 import { chainsOf, type Chain } from './chains.ts';
 import { textDirection } from './direction.ts';
+import { lettersAt } from './letters.ts';
 import type { Mark, Polarity } from './marks.ts';
 
 /**
@@ -24,56 +25,6 @@ const SLOPED_FROM = 3;
 const MIN_RELATIVE_CONTRAST = 0.25;
 
 export const lengthOf = (strip: Box): number => widthOf(strip) / heightOf(strip);
-
-function turnedBack(mark: Mark, angle: number): Mark {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  const turned = { ...mark, left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  const include = (x: number, y: number): void => {
-    turned.left = Math.min(turned.left, x * cos + y * sin - 0.5);
-    turned.right = Math.max(turned.right, x * cos + y * sin + 0.5);
-    turned.top = Math.min(turned.top, y * cos - x * sin - 0.5);
-    turned.bottom = Math.max(turned.bottom, y * cos - x * sin + 0.5);
-  };
-  for (const { y, left, right } of mark.runs) {
-    include(left + 0.5, y + 0.5);
-    include(right - 0.5, y + 0.5);
-  }
-  return turned;
-}
-
-function holds(outer: Box, inner: Box): boolean {
-  return (
-    inner.left > outer.left &&
-    inner.right < outer.right &&
-    inner.top > outer.top &&
-    inner.bottom < outer.bottom
-  );
-}
-
-/** Drops the panels and frames around text, then the holes in the letters that remain. */
-function lettersAmong(marks: Mark[]): Mark[] {
-  const isPanel = (mark: Mark): boolean =>
-    lengthOf(mark) > 1.3 &&
-    heightOf(mark) > 2 * MIN_STRIP_HEIGHT &&
-    marks.filter((inner) => holds(mark, inner) && heightOf(inner) > MIN_STRIP_HEIGHT && fillOf(inner) < 0.68)
-      .length >= 3;
-  const letters = marks.filter((mark) => !isPanel(mark));
-  const solid = letters.filter((mark) => fillOf(mark) > 0.25);
-  return letters.filter(
-    (mark) =>
-      !solid.some(
-        (outer) =>
-          holds(outer, mark) &&
-          outer.polarity !== mark.polarity &&
-          outer.contrast > 0.7 * mark.contrast &&
-          heightOf(outer) < 6 * heightOf(mark),
-      ),
-  );
-}
-
-function fillOf(mark: Mark): number {
-  return mark.area / (widthOf(mark) * heightOf(mark));
-}
 
 /** The median slope between the feet of letters half a line apart, which descenders do not sway. */
 function slopeOf(letters: Mark[]): number {
@@ -123,7 +74,7 @@ function isInside(strip: Strip, other: Strip): boolean {
 }
 
 function stripsAt(marks: Mark[], angle: number): Strip[] {
-  return chainsOf(lettersAmong(marks.map((mark) => turnedBack(mark, angle))))
+  return chainsOf(lettersAt(marks, angle))
     .filter((chain) => !isBarcode(chain))
     .map((chain) => stripOf(chain, angle))
     .filter((strip) => heightOf(strip) >= MIN_STRIP_HEIGHT && Math.abs(strip.slope) < 0.25)

@@ -2,6 +2,7 @@
 import { DOUBTFUL_BELOW } from '../../_shared/scanContract.ts';
 import { ranked, sum } from '../numbers.ts';
 import type { Word } from '../reading.ts';
+import { fold } from '../text.ts';
 
 /** The confidence of Tesseract's at which doubt ends. It gives most of its misreads more than 0.6. */
 const TRUSTED_FROM = { readOnce: 0.88, unanimous: 0.7, majority: 0.92, disputed: 1 };
@@ -31,6 +32,19 @@ function supportFor(word: Word, reads: Word[][]): number[] {
   });
 }
 
+/** "Café" on a German card: only the outvoted French model has an é. */
+function withAccents({ text }: Word, reads: Word[][]): string {
+  const accented = reads
+    .flat()
+    .find(
+      (other) =>
+        other.confidence >= TRUSTED_FROM.majority &&
+        other.text !== text &&
+        other.text.normalize('NFD').replace(/\p{M}/gu, '') === text,
+    );
+  return accented && text.length > 2 ? accented.text : text;
+}
+
 export function vote(reads: Word[][]): Word[] {
   const scoreOf = (read: Word[]): number =>
     sum(
@@ -39,8 +53,11 @@ export function vote(reads: Word[][]): Word[] {
       ),
     ) / Math.max(1, textOf(read).length);
   const [best = []] = ranked(reads, scoreOf);
+  // A model that lacks an accent has no say on it.
+  const plain = (word: Word): Word => ({ ...word, text: fold(word.text) });
+  const plainReads = reads.map((read) => read.map(plain));
   return best.map((word) => {
-    const support = supportFor(word, reads);
+    const support = supportFor(plain(word), plainReads);
     const standing =
       reads.length === 1
         ? 'readOnce'
@@ -49,6 +66,10 @@ export function vote(reads: Word[][]): Word[] {
           : support.length > reads.length / 2
             ? 'majority'
             : 'disputed';
-    return { ...word, confidence: rescaled(Math.max(word.confidence, ...support), TRUSTED_FROM[standing]) };
+    return {
+      ...word,
+      text: withAccents(word, reads),
+      confidence: rescaled(Math.max(word.confidence, ...support), TRUSTED_FROM[standing]),
+    };
   });
 }

@@ -8,6 +8,7 @@ import type { Grey } from './grey.ts';
 const INK_BELOW = 140;
 /** As a share of the height. The waist of an 8 and the mouth of a 6 cut deeper. */
 const MAX_DENT = 0.035;
+const MAX_WAIST = 0.015;
 
 function darkRuns({ pixels, width, height }: Grey): Run[] {
   const runs: Run[] = [];
@@ -50,6 +51,24 @@ function deepestDent(outline: number[]): number {
   );
 }
 
+/** From the first ink to the last in one row, to a fraction of a pixel. */
+function widthAt({ pixels, width }: Grey, blob: Blob, share: number): number {
+  const y = Math.floor(blob.top + share * heightOf(blob));
+  const runs = blob.runs.filter((run) => run.y === y);
+  const [first, last] = [y * width + runs[0]!.left, y * width + runs.at(-1)!.right - 1];
+  const fringe = (ink: number, paper: number): number =>
+    (INK_BELOW - pixels[ink]!) / (pixels[paper]! - pixels[ink]!);
+  return last - first + fringe(first, first - 1) + fringe(last, last + 1);
+}
+
+/** Even a bold, blurred 8 is a little narrower at its middle than further down. */
+function hasWaist(line: Grey, blob: Blob): boolean {
+  const widths = (...shares: number[]): number[] => shares.map((share) => widthAt(line, blob, share));
+  return (
+    Math.max(...widths(0.62, 0.69, 0.76)) - Math.min(...widths(0.4, 0.45, 0.5)) > MAX_WAIST * heightOf(blob)
+  );
+}
+
 function isMarkedZero(blob: Blob): boolean {
   const [width, height] = [widthOf(blob), heightOf(blob)];
   if (width < 0.35 * height || width > height) return false;
@@ -88,5 +107,7 @@ function drawZero({ pixels, width }: Grey, blob: Blob): void {
 export function redrawZeros(line: Grey): void {
   const blobs = blobsOf(darkRuns(line));
   const capHeight = quantile(blobs.map(heightOf), 0.75);
-  for (const blob of blobs) if (heightOf(blob) > 0.82 * capHeight && isMarkedZero(blob)) drawZero(line, blob);
+  for (const blob of blobs)
+    if (heightOf(blob) > 0.82 * capHeight && isMarkedZero(blob) && !hasWaist(line, blob))
+      drawZero(line, blob);
 }
