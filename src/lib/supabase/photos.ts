@@ -5,6 +5,8 @@ import type { Bytes } from '../vault/crypto';
 import type { Server } from './client';
 import { inTime, requireSession } from './request';
 
+type Bucket = ReturnType<Server['storage']['from']>;
+
 const TRANSFER_DEADLINE_MS = 90_000;
 const MOST_PER_REMOVAL = 1000;
 
@@ -27,21 +29,22 @@ async function bytesOf(stream: ReadableStream<Bytes>): Promise<Bytes> {
 }
 
 export function photoBucket(server: Server, userId: string): PhotoBucket {
-  const bucket = server.storage.from('photos');
   const pathOf = (id: string): string => `${userId}/${id}`;
-  async function asUser<T>(request: () => PromiseLike<T>): Promise<T> {
+  async function asUser<T>(request: (bucket: Bucket) => PromiseLike<T>): Promise<T> {
     await requireSession(server, userId);
-    return inTime(request(), TRANSFER_DEADLINE_MS);
+    return inTime(request(server.storage.from('photos')), TRANSFER_DEADLINE_MS);
   }
 
   return {
     async upload(id, box) {
       const options = { contentType: 'application/octet-stream', upsert: true };
-      const { error } = await asUser(() => bucket.upload(pathOf(id), new Uint8Array(box).buffer, options));
+      const { error } = await asUser((bucket) =>
+        bucket.upload(pathOf(id), new Uint8Array(box).buffer, options),
+      );
       if (error) throw failureOf(error);
     },
     download: (id) =>
-      asUser(async () => {
+      asUser(async (bucket) => {
         const { data, error } = await bucket.download(pathOf(id), {}, { cache: 'no-store' }).asStream();
         if (error?.statusCode === '404') return null;
         if (error) throw failureOf(error);
@@ -49,7 +52,7 @@ export function photoBucket(server: Server, userId: string): PhotoBucket {
       }),
     async remove(ids) {
       for (const paths of chunk(ids.map(pathOf), MOST_PER_REMOVAL)) {
-        const { error } = await asUser(() => bucket.remove(paths));
+        const { error } = await asUser((bucket) => bucket.remove(paths));
         if (error) throw failureOf(error);
       }
     },
