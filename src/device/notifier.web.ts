@@ -1,3 +1,4 @@
+import { localDateOf } from '@/lib/cards/calendarDate';
 import type { Notice, Notifier } from '@/lib/reminders/notifier';
 
 // A timer cannot be set more than 24 days ahead and stands still while the computer sleeps, so the clock is read often.
@@ -36,7 +37,8 @@ function showWhatIsDue(): void {
   for (const notice of waiting.values()) {
     if (notice.fireAt > Date.now()) continue;
     waiting.delete(notice.id);
-    show(notice);
+    // After a long sleep, an earlier day's text would give the wrong number of days.
+    if (localDateOf(notice.fireAt) === localDateOf(Date.now())) show(notice);
   }
   wait();
 }

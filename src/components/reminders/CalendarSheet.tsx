@@ -27,8 +27,8 @@ function Offer({ onShared }: { onShared: () => void }): ReactNode {
   return (
     <>
       <Text color="muted">
-        A second safety net: {counted(count, 'expiry date')}, with an alert for each reminder. A calendar does
-        not follow later changes, so add the file again after you add or spend cards.
+        A file of {counted(count, 'expiry date')}, with an alert for each reminder. Open it with your
+        calendar, or e-mail it to yourself. It does not follow later changes to your cards.
       </Text>
       <Banner
         tone="brand"

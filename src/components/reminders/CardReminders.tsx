@@ -64,16 +64,20 @@ function NextReminder({ card, expiresOn, onChange }: PartProps & { expiresOn: Ca
 }
 
 function NoReminder({ card, gap, onChange }: PartProps & { gap: Gap }): ReactNode {
+  const canChoose = gap === 'no-offsets' || gap === 'passed';
   return (
-    <Panel style={styles.gap}>
-      <Row
-        leading={<Icon name="notifications-off-outline" size={18} color="muted" />}
-        title="No reminder"
-        subtitle={GAP_REASONS[gap]}
-        onPress={gap === 'no-offsets' || gap === 'passed' ? onChange : undefined}
-      />
-      <GapFixes card={card} gap={gap} />
-    </Panel>
+    <>
+      <Panel style={styles.gap}>
+        <Row
+          leading={<Icon name="notifications-off-outline" size={18} color="muted" />}
+          title="No reminder"
+          subtitle={GAP_REASONS[gap]}
+          onPress={canChoose ? onChange : undefined}
+        />
+        <GapFixes card={card} gap={gap} />
+      </Panel>
+      {(canChoose || gap === 'no-expiry') && <DeliveryBanner />}
+    </>
   );
 }
 

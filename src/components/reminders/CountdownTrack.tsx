@@ -57,6 +57,7 @@ export function CountdownTrack({
     <View aria-hidden style={styles.track}>
       <View style={styles.rail}>
         <View style={[styles.elapsed, { width: placeOf(daysLeft), backgroundColor: colors[todayColor] }]} />
+        {length > SOON_DAYS && <View style={[styles.leap, { left: placeOf((length + SOON_DAYS) / 2) }]} />}
       </View>
       {reminders.map(({ day, offset }) => {
         const before = Math.min(toDayNumber(expiresOn) - day, (length + SOON_DAYS) / 2);
@@ -83,6 +84,15 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.round,
     overflow: 'hidden',
     backgroundColor: colors.border,
+  },
+  leap: {
+    position: 'absolute',
+    width: 10,
+    height: '100%',
+    marginLeft: -5,
+    borderLeftWidth: 3,
+    borderRightWidth: 3,
+    borderColor: colors.surface,
   },
   elapsed: { height: '100%' },
   mark: {

@@ -3,10 +3,8 @@ import { View } from 'react-native';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import { partsOf } from '@/lib/cards/calendarDate';
-import { currencySymbol } from '@/lib/cards/money';
 import { amountsOf, shortMoney, type MonthOutlook } from '@/lib/reminders/outlook';
-import { MONTHS } from '@/lib/reminders/typedExpiry';
+import { monthName } from '@/lib/reminders/wording';
 import { listed } from '@/lib/words';
 
 const TALLEST = 46;
@@ -37,13 +35,13 @@ function Column({
 }): ReactNode {
   const styles = useStyles();
   const { primaryMinor, soonMinor, others } = month;
-  const name = MONTHS[partsOf(month.firstDay).month - 1] ?? '';
+  const name = monthName(month.firstDay);
   const spoken = `${name}: ${listed(amountsOf(month, currency)) || 'nothing'} expiring`;
   return (
     <View role="img" accessible aria-label={spoken} style={styles.column}>
       {others[0] && (
         <Figure color="muted">
-          +{currencySymbol(others[0].currency)}
+          {shortMoney(others[0].minor, others[0].currency)}
           {others.length > 1 && '…'}
         </Figure>
       )}

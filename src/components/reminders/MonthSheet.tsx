@@ -6,7 +6,7 @@ import { Sheet, type Openable } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useDates';
 import { lastDayOfMonth, partsOf, type CalendarDate } from '@/lib/cards/calendarDate';
-import { MONTHS } from '@/lib/reminders/typedExpiry';
+import { monthName } from '@/lib/reminders/wording';
 
 type Choice = { value: CalendarDate | null; onPick: (expiresOn: CalendarDate) => void };
 
@@ -33,8 +33,9 @@ function Months({ value, onPick }: Choice): ReactNode {
         />
       </View>
       <ChipGroup label="Month" role="radiogroup">
-        {MONTHS.map((month, index) => {
+        {Array.from({ length: 12 }, (_, index) => {
           const lastDay = lastDayOfMonth(year, index + 1);
+          const month = monthName(lastDay);
           return (
             <View key={month} style={styles.month}>
               <Chip

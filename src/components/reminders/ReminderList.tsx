@@ -23,6 +23,8 @@ type CardLine = { card: Card; offset?: Reminder['offset']; gap?: Gap };
 
 export type Line = { id: string } & (CardLine | { day: number } | { heading: string });
 
+const LONGEST_AMOUNT_BESIDE = 10;
+
 const DayHeading = memo(function DayHeading({ day }: { day: number }): ReactNode {
   const formatDay = useDayFormat();
   const name = ['Today', 'Tomorrow'][day - toDayNumber(useToday())] ?? formatDay(day);
@@ -38,7 +40,8 @@ function reasonOf({ offset, gap }: CardLine): string | undefined {
 
 const CardRow = memo(function CardRow(line: CardLine): ReactNode {
   const { card, gap } = line;
-  const largeText = useLargeText();
+  const amount = balanceText(card);
+  const stacked = useLargeText() || amount.length > LONGEST_AMOUNT_BESIDE;
   const expiry = expiryText(card.expiresOn, useToday(), useDateFormat());
   const reason = reasonOf(line);
   const detail = [reason, card.expiresOn && (reason ? expiry.replace('E', 'e') : expiry)]
@@ -49,11 +52,11 @@ const CardRow = memo(function CardRow(line: CardLine): ReactNode {
       <Row
         leading={<Monogram retailer={card.retailer} />}
         title={card.retailer}
-        subtitle={largeText ? `${balanceText(card)}\n${detail}` : detail}
+        subtitle={stacked ? `${amount}\n${detail}` : detail}
         trailing={
-          !largeText && (
+          !stacked && (
             <Text variant={card.balanceMinor === null ? 'detail' : 'title'} bold>
-              {balanceText(card)}
+              {amount}
             </Text>
           )
         }

@@ -13,6 +13,8 @@ import { counted, nounFor } from '@/lib/words';
 
 type Props = { card: Timing & NamedCard; onOffsets: (offsets: ReminderOffset[]) => void };
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function Remark({ children }: { children: ReactNode }): ReactNode {
   return (
     <Text variant="detail" color="muted">
@@ -66,12 +68,12 @@ export function ReminderPreview({ card, onOffsets }: Props): ReactNode {
         {coming.map(({ day }, index) => (
           <Fragment key={day}>
             {index > 0 && (index === coming.length - 1 ? ' and ' : ', ')}
-            <Strong>{formatDay(day)}</Strong>
+            <Strong>{formatDay(day).replace(/ /g, NO_BREAK_SPACE)}</Strong>
           </Fragment>
         ))}
         , {REMINDER_TIME}
-        {passedText && `. ${passedText}`}
       </Remark>
+      {passedText && <Remark>{passedText}</Remark>}
       <NotificationPreview text={noticeText([card], coming[0].day, voice)} />
     </>
   );

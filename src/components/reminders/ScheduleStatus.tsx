@@ -17,7 +17,7 @@ export function ScheduleStatus(): ReactNode {
   if (!working) return <DeliveryBanner />;
 
   const limits = [
-    notifierHost.kind === 'browser' && 'A browser can alert you only while this tab is open and unlocked.',
+    notifierHost.kind === 'browser' && 'A browser can alert you only while this tab is open.',
     exactUntil !== null &&
       `Reminders after ${formatDay(exactUntil)} are grouped into summaries for now. They get their own days as you open Spendby.`,
   ].filter(Boolean);

@@ -1,4 +1,5 @@
-import { toDayNumber } from '../cards/calendarDate';
+import { format } from 'date-fns/format';
+import { atLocalHour, toDayNumber, type CalendarDate } from '../cards/calendarDate';
 import type { ReminderOffset } from '../cards/card';
 import { formatAmount } from '../cards/money';
 import { counted, listed, nounFor } from '../words';
@@ -58,6 +59,10 @@ export function noticeText(cards: readonly NamedCard[], day: number, voice: Voic
 /** Android folds a notification to its title and one line, so the title tells when there is more. */
 export function noticeTitle(cardCount: number): string {
   return cardCount > 1 ? `${counted(cardCount, 'card')} to spend` : APP_TITLE;
+}
+
+export function monthName(date: CalendarDate): string {
+  return format(atLocalHour(date, 12), 'MMMM');
 }
 
 /** "30, 7 and 1 day", "14 days". */
