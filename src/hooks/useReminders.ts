@@ -38,8 +38,8 @@ export function useVoice(): Voice {
   };
 }
 
-/** Writes a reminder's day as "Wed 13 Jan". */
+/** Writes a reminder's day as "Wed 13 Jan", which a line break will not split. */
 export function useDayFormat(): (day: number) => string {
   const format = useDateFormat();
-  return (day) => format(fromDayNumber(day), { weekday: true });
+  return (day) => format(fromDayNumber(day), { weekday: true }).replace(/ /g, '\u00a0');
 }

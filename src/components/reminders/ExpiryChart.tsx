@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { currencySymbol } from '@/lib/cards/money';
 import { amountsOf, shortMoney, type MonthOutlook } from '@/lib/reminders/outlook';
 import { monthName } from '@/lib/reminders/wording';
 import { listed } from '@/lib/words';
@@ -41,8 +42,9 @@ function Column({
     <View role="img" accessible aria-label={spoken} style={styles.column}>
       {others[0] && (
         <Figure color="muted">
-          {shortMoney(others[0].minor, others[0].currency)}
-          {others.length > 1 && '…'}
+          {others.length === 1
+            ? shortMoney(others[0].minor, others[0].currency)
+            : others.map((sum) => currencySymbol(sum.currency)).join(' ')}
         </Figure>
       )}
       {primaryMinor > 0 ? (

@@ -13,8 +13,6 @@ import { counted, nounFor } from '@/lib/words';
 
 type Props = { card: Timing & NamedCard; onOffsets: (offsets: ReminderOffset[]) => void };
 
-const NO_BREAK_SPACE = '\u00a0';
-
 function Remark({ children }: { children: ReactNode }): ReactNode {
   return (
     <Text variant="detail" color="muted">
@@ -68,7 +66,7 @@ export function ReminderPreview({ card, onOffsets }: Props): ReactNode {
         {coming.map(({ day }, index) => (
           <Fragment key={day}>
             {index > 0 && (index === coming.length - 1 ? ' and ' : ', ')}
-            <Strong>{formatDay(day).replace(/ /g, NO_BREAK_SPACE)}</Strong>
+            <Strong>{formatDay(day)}</Strong>
           </Fragment>
         ))}
         , {REMINDER_TIME}
