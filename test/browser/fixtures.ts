@@ -2,7 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { createAccount } from '../../dev/accounts/testAccount';
 import { testServer } from '../../dev/supabase/localServer';
-import { newPhone, signIn } from '../../dev/web/drive';
+import { codeSentBy } from '../../dev/supabase/mail';
+import { button, field, newPhone, signIn } from '../../dev/web/drive';
 
 export { expect };
 export * from '../../dev/web/drive';
@@ -56,4 +57,52 @@ export async function setForeground(page, foreground) {
     },
     foreground ? 'visible' : 'hidden',
   );
+}
+
+export function askForCode(page, email, label) {
+  return codeSentBy(testServer(), email, () => button(page, label).click());
+}
+
+export async function signInWithCode(page, email) {
+  await field(page, 'E-mail address').fill(email);
+  await field(page, 'One-time code').fill(await askForCode(page, email, 'Send me a code'));
+}
+
+export async function fillIn(page, values) {
+  for (const [label, text] of Object.entries(values)) await field(page, label).fill(text);
+}
+
+export async function createVault(page, passphrase, repeated = passphrase) {
+  await fillIn(page, { Passphrase: passphrase, 'Repeat passphrase': repeated });
+  await button(page, 'Create vault').click();
+}
+
+/** Chooses from the menu on Card Detail. */
+export async function cardAction(page, name) {
+  await button(page, 'Edit, archive or delete').click();
+  await page.getByRole('dialog').getByRole('button', { name: new RegExp(`^${name}`) }).click();
+}
+
+export async function spend(page, amount, note = '') {
+  await button(page, 'Record spend').click();
+  await expect(field(page, 'Amount')).toBeFocused();
+  await fillIn(page, { Amount: amount, Note: note });
+  await button(page, 'Save spend').click();
+}
+
+export function expectBalance(page, balance) {
+  return expect(page.getByLabel(`Balance: ${balance}`, { exact: true })).toBeVisible();
+}
+
+/** Leaves the app and returns to it, which makes it sync. */
+export async function comeBack(page) {
+  await setForeground(page, false);
+  await setForeground(page, true);
+}
+
+/** The account's cards as a new phone would get them from the server. */
+export async function cardsOnServer(account) {
+  const { wallet, sync } = await account.phone();
+  await sync();
+  return wallet.snapshot.cards;
 }
