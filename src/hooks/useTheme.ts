@@ -1,5 +1,6 @@
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { COLUMN_WIDTH, palettes, type Palette } from '@/constants/theme';
+import { pageTextScale } from '@/device/textScale';
 
 export function useScheme(): keyof typeof palettes {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -20,7 +21,7 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors
 
 /** The user's text is so large that things laid side by side have to go under each other. */
 export function useLargeText(): boolean {
-  return useWindowDimensions().fontScale > 1.35;
+  return useWindowDimensions().fontScale * pageTextScale > 1.35;
 }
 
 /** The width of the app, which on a wide window is not the window's. */

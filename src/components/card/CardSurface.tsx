@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { GradientFill } from '@/components/ui/GradientFill';
 import { Text } from '@/components/ui/Text';
-import { brandGradient, cardGradients, radius, type Gradient } from '@/constants/theme';
+import { brandGradient, cardGradients, radius, typeScale, type Gradient } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { folded } from '@/lib/words';
 
@@ -34,7 +34,7 @@ type MonogramProps = { retailer: string; onSurface?: boolean };
 export function Monogram({ retailer, onSurface }: MonogramProps): ReactNode {
   const styles = useStyles();
   const initial = (
-    <Text variant="title" color="onFill" allowFontScaling={false} aria-hidden>
+    <Text color="onFill" allowFontScaling={false} aria-hidden style={typeScale.title}>
       {[...retailer.toUpperCase()][0]}
     </Text>
   );

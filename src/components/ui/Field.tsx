@@ -7,7 +7,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
-import { radius, space, typeScale } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { themedStyles, useColors } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Note } from './Note';
@@ -15,6 +15,7 @@ import { InsideSheet } from './Sheet';
 import { SheetInput } from './SheetInput';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { textStyles } from './textStyles';
 
 export type FrameProps = {
   label: string;
@@ -183,7 +184,7 @@ const useStyles = themedStyles((colors) => ({
   leading: { paddingLeft: space.md },
   // The box shows the focus, so the browser's own ring is taken off the input.
   input: {
-    ...typeScale.input,
+    ...textStyles.input,
     flex: 1,
     minWidth: 0,
     minHeight: 45,

@@ -1,20 +1,14 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typeScale, type ColorName } from '@/constants/theme';
+import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
+import { growthOf, textStyles, type TextVariant } from './textStyles';
 
 export type TextProps = NativeTextProps & {
-  variant?: keyof typeof typeScale;
+  variant?: TextVariant;
   color?: ColorName;
   bold?: boolean;
   centered?: boolean;
-};
-
-// Headings are large already, and at twice their size one word would not fit a small phone.
-const GROWTH: Partial<Record<keyof typeof typeScale, number>> = {
-  screenTitle: 1.25,
-  sheetTitle: 1.4,
-  amount: 1.6,
 };
 
 export function Text({ variant = 'body', color, bold, centered, style, ...rest }: TextProps): ReactNode {
@@ -22,7 +16,7 @@ export function Text({ variant = 'body', color, bold, centered, style, ...rest }
   const tint = { color: colors[color ?? (variant === 'label' ? 'muted' : 'text')] };
   return (
     <NativeText
-      maxFontSizeMultiplier={GROWTH[variant] ?? 2}
+      maxFontSizeMultiplier={growthOf(variant)}
       style={[styles[variant], bold && styles.bold, centered && styles.centered, tint, style]}
       {...rest}
     />
@@ -35,7 +29,7 @@ export function Strong({ children, color = 'text' }: { children: ReactNode; colo
 }
 
 const styles = StyleSheet.create({
-  ...typeScale,
+  ...textStyles,
   bold: { fontWeight: '700' },
   centered: { textAlign: 'center' },
 });
