@@ -71,8 +71,9 @@ export async function createVault(passphrase: string): Promise<void> {
   const key = createVaultKey(cryptoSource, currentAccount().userId);
   const profile = await wrapVaultKey(cryptoSource, key, passphrase);
   if (!(await createProfile(server(), profile))) {
+    // Another phone was quicker, or this one's first try went through and only its reply was lost.
     await findVault();
-    return toast('This account already has a vault. Enter its passphrase.');
+    return unlock(passphrase).catch(() => toast('This account already has a vault. Enter its passphrase.'));
   }
   await rememberProfile(profile);
   await keptKey.save(key);
@@ -88,9 +89,11 @@ export async function unlock(passphrase: string): Promise<void> {
 }
 
 export async function changePassphrase(current: string, next: string): Promise<void> {
+  if (next === current.trim()) throw new UserError('The new passphrase has to differ from the current one.');
   await refreshProfile();
+  // An earlier try went through, and only its reply was lost.
+  if (await opensWith(cryptoSource, currentAccount().profile, next)) return;
   const { key, profile } = await checkPassphrase(current);
-  if (next === current.trim()) throw new UserError('That is your passphrase already. Choose a new one.');
   await refusePasswordAsPassphrase(next);
   const rewrapped = await wrapVaultKey(cryptoSource, key, next);
   if (!(await replaceProfile(server(), profile, rewrapped))) {
