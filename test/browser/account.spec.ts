@@ -1,20 +1,43 @@
 import { deleteAccountOnServer } from '@/lib/supabase/deleteAccount';
-import { button, comeBack, enterPassword, expect, expectAccessible, field, fillIn, openTab, sampleCard, signIn, stackedCard, test, unlock } from './fixtures';
+import {
+  button,
+  comeBack,
+  enterPassword,
+  expect,
+  expectAccessible,
+  field,
+  fillIn,
+  openTab,
+  sampleCard,
+  signIn,
+  stackedCard,
+  test,
+  unlock,
+} from './fixtures';
 
 async function expectCleared(page) {
   await expect(button(page, 'Send me a code')).toBeVisible();
   const [{ localStorage, indexedDB }] = (await page.context().storageState({ indexedDB: true })).origins;
   expect(localStorage).toEqual([]);
-  expect(indexedDB.flatMap(({ stores }) => stores.flatMap(({ records }) => records.map(({ key }) => key)))).toEqual(['spendby.v1.installed']);
+  expect(
+    indexedDB.flatMap(({ stores }) => stores.flatMap(({ records }) => records.map(({ key }) => key))),
+  ).toEqual(['spendby.v1.installed']);
 }
 
-test('a changed passphrase replaces the old one, and other phones carry on', async ({ walletWith, phone }) => {
+test('a changed passphrase replaces the old one, and other phones carry on', async ({
+  walletWith,
+  phone,
+}) => {
   const { page, account } = await walletWith([sampleCard()]);
   const other = await phone();
   await signIn(other, account);
   const next = 'harbour pencil thunder fig';
   const change = async (current, passphrase) => {
-    await fillIn(page, { 'Current passphrase': current, 'New passphrase': passphrase, 'Repeat new passphrase': passphrase });
+    await fillIn(page, {
+      'Current passphrase': current,
+      'New passphrase': passphrase,
+      'Repeat new passphrase': passphrase,
+    });
     await button(page, 'Change passphrase').click();
   };
 
@@ -29,14 +52,19 @@ test('a changed passphrase replaces the old one, and other phones carry on', asy
   await expect(page.getByText('Passphrase changed')).toBeVisible();
 
   await expect(stackedCard(other, 'Bookshop')).toBeVisible();
-  await Promise.all([other.waitForEvent('requestfinished', (request) => request.url().includes('/profiles')), other.reload()]);
+  await Promise.all([
+    other.waitForEvent('requestfinished', (request) => request.url().includes('/profiles')),
+    other.reload(),
+  ]);
   await unlock(other, account.passphrase);
   await expect(other.getByRole('alert')).toContainText('That is not your vault passphrase');
   await unlock(other, next);
   await expect(stackedCard(other, 'Bookshop')).toBeVisible();
 });
 
-test('a password is never the passphrase, and signing out clears this device only', async ({ walletWith }) => {
+test('a password is never the passphrase, and signing out clears this device only', async ({
+  walletWith,
+}) => {
   const { page, account } = await walletWith([sampleCard()]);
   const sent = [];
   page.on('request', (request) => sent.push(request.postData()));
@@ -77,7 +105,9 @@ test('deleting the account clears the server and the device', async ({ walletWit
   await expect(page.getByRole('alert')).toContainText('do not match');
 });
 
-test('a phone whose account was deleted elsewhere keeps its cards until the user agrees', async ({ walletWith }) => {
+test('a phone whose account was deleted elsewhere keeps its cards until the user agrees', async ({
+  walletWith,
+}) => {
   const { page, account } = await walletWith([sampleCard()]);
   await deleteAccountOnServer(account.server, account.key.userId);
   await comeBack(page);

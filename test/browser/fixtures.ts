@@ -9,8 +9,8 @@ export { expect };
 export * from '../../dev/web/drive';
 export { inDays, sampleCard } from '../../dev/accounts/localWallet';
 
-// The browser itself reports each refused or unreachable request, which several tests cause on purpose.
-const NOT_OURS = /^Failed to load resource/;
+// The browser and the Auth SDK report each refused or unreachable request, which several tests cause on purpose.
+const NOT_OURS = /^(Failed to load resource|TypeError: Failed to fetch)/;
 
 export const test = base.extend({
   /** Opens another phone-sized browser. The test fails if the app writes to any of their consoles. */
@@ -80,7 +80,10 @@ export async function createVault(page, passphrase, repeated = passphrase) {
 /** Chooses from the menu on Card Detail. */
 export async function cardAction(page, name) {
   await button(page, 'Edit, archive or delete').click();
-  await page.getByRole('dialog').getByRole('button', { name: new RegExp(`^${name}`) }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .click();
 }
 
 export async function spend(page, amount, note = '') {

@@ -1,10 +1,29 @@
-import { button, comeBack, expect, expectAccessible, expectBalance, field, fillIn, sampleCard, signIn, stackedCard, spend, cardsOnServer, test } from './fixtures';
+import {
+  button,
+  comeBack,
+  expect,
+  expectAccessible,
+  expectBalance,
+  field,
+  fillIn,
+  sampleCard,
+  signIn,
+  stackedCard,
+  spend,
+  cardsOnServer,
+  test,
+} from './fixtures';
 
-const someCards = (count) => Array.from({ length: count }, (_, i) => sampleCard({ retailer: `Shop ${i}`, cardNumber: `100${i}` }));
-const setStore = (page, behaviour) => page.evaluate((value) => (globalThis.spendbySandbox = value), behaviour);
+const someCards = (count) =>
+  Array.from({ length: count }, (_, i) => sampleCard({ retailer: `Shop ${i}`, cardNumber: `100${i}` }));
+const setStore = (page, behaviour) =>
+  page.evaluate((value) => (globalThis.spendbySandbox = value), behaviour);
 const ELEVENTH = { Retailer: 'Eleventh', 'Card number': '1111', Balance: '11' };
 
-test('acceptance 5: the eleventh card opens Upgrade, and saves after a sandbox purchase', async ({ walletWith, phone }) => {
+test('acceptance 5: the eleventh card opens Upgrade, and saves after a sandbox purchase', async ({
+  walletWith,
+  phone,
+}) => {
   const { page, account } = await walletWith(someCards(10));
   await expect(page.getByText('10/10 cards')).toBeVisible();
   await setStore(page, 'unavailable');
@@ -15,7 +34,11 @@ test('acceptance 5: the eleventh card opens Upgrade, and saves after a sandbox p
   await button(page, 'Restore purchases').click();
   await expect(page.getByText('no purchase to restore')).toBeVisible();
 
-  for (const [behaviour, words] of [['cancelled', 'was cancelled'], ['failed', 'did not go through'], [undefined, 'Unlimited is on']]) {
+  for (const [behaviour, words] of [
+    ['cancelled', 'was cancelled'],
+    ['failed', 'did not go through'],
+    [undefined, 'Unlimited is on'],
+  ]) {
     await setStore(page, behaviour);
     await button(page, 'Buy for $9.99 a year').click();
     await expect(page.getByText(words)).toBeVisible();
@@ -46,7 +69,9 @@ test('acceptance 5: the eleventh card opens Upgrade, and saves after a sandbox p
   await expectBalance(page, '$10.00');
 });
 
-test('the limit is checked again at Save, and freeing a place returns to what was typed', async ({ walletWith }) => {
+test('the limit is checked again at Save, and freeing a place returns to what was typed', async ({
+  walletWith,
+}) => {
   const { page, account } = await walletWith(someCards(9));
   await button(page, 'Add card').click();
   await expect(page.getByText('1 place left on the free plan')).toBeVisible();

@@ -1,8 +1,21 @@
 import { createAccount, newLogin } from '../../dev/accounts/testAccount';
 import { testServer } from '../../dev/supabase/localServer';
-import { askForCode, button, createVault, enterPassword, expect, expectAccessible, field, signInWithCode, test, unlock } from './fixtures';
+import {
+  askForCode,
+  button,
+  createVault,
+  enterPassword,
+  expect,
+  expectAccessible,
+  field,
+  signInWithCode,
+  test,
+  unlock,
+} from './fixtures';
 
-test('acceptance 1: a new account signs in with a code, creates a passphrase and finds an empty wallet', async ({ phone }) => {
+test('acceptance 1: a new account signs in with a code, creates a passphrase and finds an empty wallet', async ({
+  phone,
+}) => {
   const { email, passphrase } = newLogin();
   const page = await phone();
   await page.clock.install();
@@ -19,7 +32,9 @@ test('acceptance 1: a new account signs in with a code, creates a passphrase and
   await expect(page.getByRole('alert')).toContainText('That code is wrong or has expired');
   await expect(button(page, /^Send a new code in/)).toBeDisabled();
   await page.clock.fastForward(61_000);
-  await field(page, 'One-time code').fill(`Your code is ${await askForCode(page, email, 'Send a new code')}.`);
+  await field(page, 'One-time code').fill(
+    `Your code is ${await askForCode(page, email, 'Send a new code')}.`,
+  );
 
   await expect(page.getByText('Nobody can reset it, not even us.')).toBeVisible();
   await createVault(page, 'too short');
@@ -65,7 +80,9 @@ test('an unreachable or slow server is named, and each step can be tried again',
   await unlock(page, 'not the passphrase');
   await expect(page.getByRole('alert')).toContainText('That is not your vault passphrase');
   await button(page, 'Forgot passphrase?').click();
-  await expect(page.getByRole('dialog')).toContainText(/Nobody can recover it.*still unlocked.*Export.*start again/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Nobody can recover it.*still unlocked.*Export.*start again/,
+  );
   await expectAccessible(page);
   await page.keyboard.press('Escape');
   await button(page, 'Use another account').click();

@@ -1,8 +1,22 @@
-import { button, cardAction, expect, expectAccessible, expectBalance, field, inDays, sampleCard, spend, stackedCard, test } from './fixtures';
+import {
+  button,
+  cardAction,
+  expect,
+  expectAccessible,
+  expectBalance,
+  field,
+  inDays,
+  sampleCard,
+  spend,
+  stackedCard,
+  test,
+} from './fixtures';
 
 const history = (page) => page.getByLabel('Balance history');
 
-test('acceptance 3: a spend of 20.00 from 50.00 leaves 30.00 and a history entry, which can be undone', async ({ walletWith }) => {
+test('acceptance 3: a spend of 20.00 from 50.00 leaves 30.00 and a history entry, which can be undone', async ({
+  walletWith,
+}) => {
   const { page } = await walletWith([sampleCard()], { reducedMotion: 'no-preference' });
   await stackedCard(page, 'Bookshop').click();
   await button(page, 'Record spend').click();
@@ -30,13 +44,17 @@ test('acceptance 4: a spend of 31.00 from 30.00 is refused and changes nothing',
   await expect(history(page)).not.toContainText('Spent');
 });
 
-test('an emptied card can be archived, brought back and topped up, and gets its reminders back', async ({ walletWith }) => {
+test('an emptied card can be archived, brought back and topped up, and gets its reminders back', async ({
+  walletWith,
+}) => {
   const { page } = await walletWith([sampleCard({ expiresOn: inDays(90) })]);
   await stackedCard(page, 'Bookshop').click();
   await button(page, 'Record spend').click();
   await button(page, 'All of it').click();
   await button(page, 'Save spend').click();
-  await expect(page.getByRole('dialog', { name: 'This card is empty' })).toContainText('Only deleting frees a place');
+  await expect(page.getByRole('dialog', { name: 'This card is empty' })).toContainText(
+    'Only deleting frees a place',
+  );
   await button(page, /^Archive/).click();
   await button(page, 'Back').click();
   await expect(page.getByText(/1\/10 cards.*0 reminders set/)).toBeVisible();

@@ -1,7 +1,27 @@
-import { button, cardAction, cardsOnServer, comeBack, expect, expectBalance, inDays, sampleCard, signIn, spend, stackedCard, test, unlock } from './fixtures';
+import {
+  button,
+  cardAction,
+  cardsOnServer,
+  comeBack,
+  expect,
+  expectBalance,
+  inDays,
+  sampleCard,
+  signIn,
+  spend,
+  stackedCard,
+  test,
+  unlock,
+} from './fixtures';
 
-test('acceptance 12: a deleted card takes its reminders and its money with it, on a second device too', async ({ walletWith, phone }) => {
-  const { page, account } = await walletWith([sampleCard({ expiresOn: inDays(20) }), sampleCard({ retailer: 'Cinema', cardNumber: '77', balanceMinor: 1850 })]);
+test('acceptance 12: a deleted card takes its reminders and its money with it, on a second device too', async ({
+  walletWith,
+  phone,
+}) => {
+  const { page, account } = await walletWith([
+    sampleCard({ expiresOn: inDays(20) }),
+    sampleCard({ retailer: 'Cinema', cardNumber: '77', balanceMinor: 1850 }),
+  ]);
   const other = await phone();
   await signIn(other, account);
   for (const device of [page, other]) {
@@ -27,7 +47,10 @@ test('spends made offline on two phones both count once they reconnect', async (
   const { page, account } = await walletWith([sampleCard()]);
   const other = await phone();
   await signIn(other, account);
-  for (const [device, amount] of [[page, '20'], [other, '10']]) {
+  for (const [device, amount] of [
+    [page, '20'],
+    [other, '10'],
+  ]) {
     await device.context().setOffline(true);
     await stackedCard(device, 'Bookshop').click();
     await spend(device, amount);
@@ -44,7 +67,9 @@ test('spends made offline on two phones both count once they reconnect', async (
   }
 });
 
-test('with an expired token and a silent server, the wallet opens without waiting for Auth', async ({ walletWith }) => {
+test('with an expired token and a silent server, the wallet opens without waiting for Auth', async ({
+  walletWith,
+}) => {
   const { page, account } = await walletWith([sampleCard()]);
   await page.clock.install({ time: Date.now() + 2 * 86_400_000 });
   await page.route(/\/(auth|rest)\/v1\//, () => {});

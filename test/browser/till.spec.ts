@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { button, expect, expectAccessible, sampleCard, stackedCard, test } from './fixtures';
 
-prepareZXingModule({ overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) } });
+prepareZXingModule({
+  overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) },
+});
 
 const CODES = [
   ['CODE128', 'Code128', '60357188004219370012345'],
@@ -11,31 +13,51 @@ const CODES = [
   ['EAN13', 'EAN13', '4006381333931'],
 ];
 
-const cardWith = ([format, , value]) => sampleCard({ retailer: `Shop ${format}`, cardNumber: value, barcodeValue: value, barcodeFormat: format, pin: '0042' });
+const cardWith = ([format, , value]) =>
+  sampleCard({
+    retailer: `Shop ${format}`,
+    cardNumber: value,
+    barcodeValue: value,
+    barcodeFormat: format,
+    pin: '0042',
+  });
 
 function expectToScan(page, [, format, text]) {
   return expect.poll(async () => readBarcodes(await page.screenshot())).toMatchObject([{ format, text }]);
 }
 
-test('a scanner reads all four formats from the screen, light and dark, at 320 and 390 wide', async ({ walletWith }) => {
+test('a scanner reads all four formats from the screen, light and dark, at 320 and 390 wide', async ({
+  walletWith,
+}) => {
   const { page } = await walletWith(CODES.map(cardWith), { deviceScaleFactor: 2 });
   for (const code of CODES) {
     await stackedCard(page, `Shop ${code[0]}`).click();
     for (const colorScheme of ['light', 'dark']) {
-      for (const viewport of [{ width: 320, height: 568 }, { width: 390, height: 844 }]) {
+      for (const viewport of [
+        { width: 320, height: 568 },
+        { width: 390, height: 844 },
+      ]) {
         await page.emulateMedia({ colorScheme });
         await page.setViewportSize(viewport);
-        await expect(page.getByRole('img', { name: 'barcode' })).toHaveCSS('width', `${viewport.width - 52}px`);
+        await expect(page.getByRole('img', { name: 'barcode' })).toHaveCSS(
+          'width',
+          `${viewport.width - 52}px`,
+        );
         await expectToScan(page, code);
       }
     }
-    await expect(page.getByRole('img', { name: 'barcode' })).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+    await expect(page.getByRole('img', { name: 'barcode' })).toHaveCSS(
+      'background-color',
+      'rgb(255, 255, 255)',
+    );
     await button(page, 'Back').click();
   }
 });
 
 // A browser cannot change the brightness; test/screens/till.test.tsx covers that half.
-test('acceptance 6: offline, the barcode is one tap away and whole on a small screen', async ({ walletWith }) => {
+test('acceptance 6: offline, the barcode is one tap away and whole on a small screen', async ({
+  walletWith,
+}) => {
   const { page } = await walletWith([cardWith(CODES[0])], {
     viewport: { width: 360, height: 640 },
     deviceScaleFactor: 2,

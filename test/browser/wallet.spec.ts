@@ -1,24 +1,60 @@
 import { demoCards } from '../../dev/accounts/demoWallet';
-import { button, cardAction, cardsOnServer, expect, expectAccessible, expectBalance, field, fillIn, inDays, openTab, sampleCard, stackedCard, test } from './fixtures';
+import {
+  button,
+  cardAction,
+  cardsOnServer,
+  expect,
+  expectAccessible,
+  expectBalance,
+  field,
+  fillIn,
+  inDays,
+  openTab,
+  sampleCard,
+  stackedCard,
+  test,
+} from './fixtures';
 
 const stack = (page) => page.getByRole('button', { name: /, (Expire[sd] |No expiry)/ });
 
 test('the wallet totals, orders, marks and finds its cards', async ({ walletWith }) => {
-  const { page } = await walletWith([
-    ...demoCards(),
-    sampleCard({ retailer: 'Crêperie', cardNumber: '880011', balanceMinor: 1200, expiresOn: inDays(-3) }),
-    sampleCard({ retailer: 'cinema', cardNumber: '77000042', balanceMinor: 0, expiresOn: inDays(800) }),
-  ], { colorScheme: 'dark' });
+  const { page } = await walletWith(
+    [
+      ...demoCards(),
+      sampleCard({ retailer: 'Crêperie', cardNumber: '880011', balanceMinor: 1200, expiresOn: inDays(-3) }),
+      sampleCard({ retailer: 'cinema', cardNumber: '77000042', balanceMinor: 0, expiresOn: inDays(800) }),
+    ],
+    { colorScheme: 'dark' },
+  );
 
   await expect(page.getByLabel('Total value: $260.50, $12.00 has expired')).toBeVisible();
   await expect(page.getByLabel('Expiring: $48.50')).toBeVisible();
   await expect(page.getByLabel('Also held: €40.00')).toBeVisible();
-  await expect(page.getByRole('region', { name: 'Attention' }).getByRole('button')).toContainText([/7 days leftCinema/, /20 days leftBookshop/, /No balanceToy Chest/, /ExpiredCrêperie/, /Emptycinema/]);
-  await expect(stack(page)).toContainText([/Cinema··0164/, /Bookshop/, /Corner Coffee/, /Home/, /Trail/, new RegExp(`cinema··0042.*${inDays(800).slice(0, 4)}.*Empty`), /Toy ChestNo expiry/, /Crêperie.*Expired/]);
+  await expect(page.getByRole('region', { name: 'Attention' }).getByRole('button')).toContainText([
+    /7 days leftCinema/,
+    /20 days leftBookshop/,
+    /No balanceToy Chest/,
+    /ExpiredCrêperie/,
+    /Emptycinema/,
+  ]);
+  await expect(stack(page)).toContainText([
+    /Cinema··0164/,
+    /Bookshop/,
+    /Corner Coffee/,
+    /Home/,
+    /Trail/,
+    new RegExp(`cinema··0042.*${inDays(800).slice(0, 4)}.*Empty`),
+    /Toy ChestNo expiry/,
+    /Crêperie.*Expired/,
+  ]);
   await expectAccessible(page);
 
   await button(page, 'Search').click();
-  for (const [query, retailer] of [['CREPE', 'Crêperie'], ['gran', 'Home & Garden'], ['1937', 'Bookshop']]) {
+  for (const [query, retailer] of [
+    ['CREPE', 'Crêperie'],
+    ['gran', 'Home & Garden'],
+    ['1937', 'Bookshop'],
+  ]) {
     await field(page, 'Search cards').fill(query);
     await expect(stack(page)).toHaveText([new RegExp(retailer)]);
   }
@@ -46,7 +82,12 @@ test('the form names each error beside its field, and keeps what was typed', asy
   await pickCurrency('yen', 'JPY');
   await fillIn(page, { PIN: '1'.repeat(17), Balance: '18.75' });
   await button(page, 'Save card').click();
-  await expect(page.getByRole('alert')).toContainText(['Enter the retailer', 'Enter a card number or a barcode value', 'at most 16 characters', 'JPY amounts have no decimals']);
+  await expect(page.getByRole('alert')).toContainText([
+    'Enter the retailer',
+    'Enter a card number or a barcode value',
+    'at most 16 characters',
+    'JPY amounts have no decimals',
+  ]);
   await expect(field(page, 'Retailer')).toBeFocused();
   await expectAccessible(page);
 
@@ -66,7 +107,17 @@ test('the form names each error beside its field, and keeps what was typed', asy
   await expectBalance(page, '$2,500.00');
   await expect(page.getByRole('heading', { name: '<b>Tom & Jerry</b>' })).toBeVisible();
   await expect(button(page, 'Show full screen')).toHaveText('00123456');
-  await expect.poll(() => cardsOnServer(account)).toMatchObject([{ cardNumber: '00123456', barcodeValue: '9900001234567', barcodeFormat: 'NONE', pin: '0042', balanceMinor: 250000 }]);
+  await expect
+    .poll(() => cardsOnServer(account))
+    .toMatchObject([
+      {
+        cardNumber: '00123456',
+        barcodeValue: '9900001234567',
+        barcodeFormat: 'NONE',
+        pin: '0042',
+        balanceMinor: 250000,
+      },
+    ]);
 
   await cardAction(page, 'Edit');
   await field(page, 'Retailer').fill('Dropped');
@@ -79,5 +130,7 @@ test('the form names each error beside its field, and keeps what was typed', asy
   await page.getByRole('radio', { name: 'QR' }).click();
   await button(page, 'Save card').click();
   await expect(button(page, 'Show full screen').getByLabel('QR barcode')).toBeVisible();
-  await expect.poll(() => cardsOnServer(account)).toMatchObject([{ barcodeValue: '00123456', history: [{ kind: 'initial' }] }]);
+  await expect
+    .poll(() => cardsOnServer(account))
+    .toMatchObject([{ barcodeValue: '00123456', history: [{ kind: 'initial' }] }]);
 });

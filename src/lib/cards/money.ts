@@ -60,7 +60,7 @@ const EITHER = /^[1-9]\d{0,2}([.,])\d{3}$/;
  */
 export function parseAmount(input: string, currency: string, decimalMark: DecimalMark = '.'): ParsedAmount {
   const { digits } = currencyOf(currency);
-  const text = toAscii(input.replace(currency, '').replace(currencySymbol(currency), '')).trim();
+  const text = toAscii(input.replace(currency, ' ').replace(currencySymbol(currency), ' ')).trim();
   if (/^[-−]/.test(text)) return { error: 'An amount cannot be negative.' };
 
   const loneMark = EITHER.exec(text)?.[1];
