@@ -1,3 +1,6 @@
+// These ship only as ES modules, which Jest has to compile.
+const ES_MODULES = 'uuid|country-to-currency';
+
 const shared = {
   roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test', '<rootDir>/dev', '<rootDir>/supabase'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^bwip-js/generic$': 'bwip-js/node' },
@@ -8,7 +11,7 @@ const inNode = (displayName, testMatch) => ({
   displayName,
   testMatch,
   transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
 });
 
 const onPhone = (platform) => ({
@@ -18,7 +21,7 @@ const onPhone = (platform) => ({
   testMatch: ['<rootDir>/test/screens/**/*.test.tsx', '<rootDir>/src/device/**/*.test.tsx'],
   setupFiles: ['<rootDir>/test/screens/setup.js'],
   transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
-    (pattern) => pattern.replace('(?!(', '(?!(uuid|country-to-currency|'),
+    (pattern) => pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
   ),
 });
 
