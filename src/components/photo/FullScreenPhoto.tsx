@@ -54,7 +54,7 @@ function Lightbox({ title, jpeg }: { title: string; jpeg: Bytes | undefined }): 
         />
       </View>
       {jpeg ? (
-        <ZoomablePhoto jpeg={jpeg} quarterTurns={quarterTurns} />
+        <ZoomablePhoto key={quarterTurns} jpeg={jpeg} quarterTurns={quarterTurns} />
       ) : (
         <ActivityIndicator color={colors.onFill} aria-label="Opening the photo" style={styles.fill} />
       )}

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { IconButton } from '@/components/ui/IconButton';
 import { space } from '@/constants/theme';
+import type { Size } from '@/lib/cards/barcodeShape';
 import type { Bytes } from '@/lib/vault/crypto';
 import { JpegImage } from './JpegImage';
 
@@ -13,18 +14,25 @@ const STEP = 2;
 /** Fills its room with the photo. Pinching, a double tap and two buttons zoom it, and dragging moves it. */
 export function ZoomablePhoto({ jpeg, quarterTurns }: { jpeg: Bytes; quarterTurns: number }): ReactNode {
   const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
+  const [pixels, setPixels] = useState<Size>();
   const view = useSharedValue({ scale: 1, x: 0, y: 0 });
+
+  const turned = (size: Size): Size =>
+    quarterTurns % 2 === 0 ? size : { width: size.height, height: size.width };
+  const shape = pixels ? turned(pixels) : { width, height };
+  const fit = Math.min(width / shape.width, height / shape.height) || 0;
 
   function adjust(factor: number, right: number, down: number): void {
     'worklet';
     const before = view.get();
     const scale = clamp(before.scale * factor, 1, CLOSEST);
     const grown = scale / before.scale;
-    const slack = (scale - 1) / 2;
+    const slackX = Math.max(0, shape.width * fit * scale - width) / 2;
+    const slackY = Math.max(0, shape.height * fit * scale - height) / 2;
     view.set({
       scale,
-      x: clamp(before.x * grown + right, -slack * width, slack * width),
-      y: clamp(before.y * grown + down, -slack * height, slack * height),
+      x: clamp(before.x * grown + right, -slackX, slackX),
+      y: clamp(before.y * grown + down, -slackY, slackY),
     });
   }
 
@@ -44,7 +52,6 @@ export function ZoomablePhoto({ jpeg, quarterTurns }: { jpeg: Bytes; quarterTurn
     const { scale, x, y } = view.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
-  const size = quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
 
   return (
     <>
@@ -58,7 +65,8 @@ export function ZoomablePhoto({ jpeg, quarterTurns }: { jpeg: Bytes; quarterTurn
             <JpegImage
               jpeg={jpeg}
               label="Photo of the card"
-              style={{ ...size, transform: [{ rotate: `${quarterTurns * 90}deg` }] }}
+              onLoad={({ nativeEvent }) => setPixels(nativeEvent.source)}
+              style={{ ...turned({ width, height }), transform: [{ rotate: `${quarterTurns * 90}deg` }] }}
             />
           </Animated.View>
         </View>

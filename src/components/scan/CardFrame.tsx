@@ -19,9 +19,7 @@ export function CardFrame({ scan, forCamera }: { scan: Scan; forCamera: boolean 
       </View>
       {!photo && step !== 'failed' && (
         <Text color="onFillSoft" centered>
-          {forCamera
-            ? 'Fit the side with the number in the frame'
-            : 'A photo of a card or voucher, or a screenshot of an e-gift'}
+          {forCamera ? 'Fit the side with the number in the frame' : 'A card, a voucher or a screenshot'}
         </Text>
       )}
     </View>

@@ -18,6 +18,7 @@ export function Scanner({ opensLibrary }: { opensLibrary: boolean }): ReactNode 
   const mayScan = !full && online && noticeSeen;
   const [usesCamera, setUsesCamera] = useState(!opensLibrary);
   const [access, setAccess] = useCameraAccess(mayScan && usesCamera);
+  const noCamera = access === 'denied' || access === 'broken';
 
   const libraryDue = useRef(opensLibrary);
   const choosePhoto = useEffectEvent(() => scan.start(fromLibrary));
@@ -31,7 +32,7 @@ export function Scanner({ opensLibrary }: { opensLibrary: boolean }): ReactNode 
     if (full) return <Redirect href={`/upgrade?then=${opensLibrary ? 'photo' : 'scan'}`} />;
     if (!online) return <NoConnection scan={scan} />;
     if (!noticeSeen) return <ScanNotice scan={scan} />;
-    if (access === 'denied' || access === 'broken')
+    if (noCamera)
       return <NoCamera scan={scan} denied={access === 'denied'} onRetry={() => setAccess('asking')} />;
   }
   return (
@@ -39,7 +40,7 @@ export function Scanner({ opensLibrary }: { opensLibrary: boolean }): ReactNode 
       scan={scan}
       cameraAllowed={access === 'allowed'}
       onCameraFailure={() => setAccess('broken')}
-      onUseCamera={usesCamera ? undefined : () => setUsesCamera(true)}
+      onUseCamera={usesCamera && !noCamera ? undefined : () => setUsesCamera(true)}
     />
   );
 }

@@ -49,7 +49,12 @@ export class Album {
 
   /** The JPEG, from this device or else from the server. Null when neither has it. */
   async open(id: string): Promise<Bytes | null> {
-    return ((await this.localCopy(id)) ?? (await this.download(id)))?.jpeg ?? null;
+    const held = await this.localCopy(id);
+    if (held) return held.jpeg;
+    const fetched = await this.download(id);
+    // A full disk is no reason not to show it.
+    if (fetched) await this.keep(id, fetched.box).catch(() => undefined);
+    return fetched?.jpeg ?? null;
   }
 
   /** Deletes the device's copies of photos that are gone, and returns the ids of those that wait to be uploaded. */
@@ -71,7 +76,7 @@ export class Album {
     const jobs = [
       ...(await this.sweep()).map((id) => () => this.upload(id)),
       () => this.removeDeleted(),
-      ...(await this.wantedOffline()).map((id) => () => this.open(id)),
+      ...(await this.wantedOffline()).map((id) => () => this.prefetch(id)),
     ];
     let refusal: ServerError | undefined;
     for (const job of jobs) {
@@ -133,6 +138,11 @@ export class Album {
     await this.vault.write(() => [uploadMark(id, true)]);
   }
 
+  private async prefetch(id: string): Promise<void> {
+    const copy = await this.download(id);
+    if (copy) await this.keep(id, copy.box);
+  }
+
   /** A screen and the exchange often want the same photo at the same time. */
   private download(id: string): Promise<Copy | null> {
     const download = this.downloads.get(id) ?? this.serverCopy(id).finally(() => this.downloads.delete(id));
@@ -143,9 +153,8 @@ export class Album {
   private async serverCopy(id: string): Promise<Copy | null> {
     const asked = this.records.get(id);
     const copy = await this.verified(id, await this.bucket.download(id));
-    if (copy) await this.keep(id, copy.box);
-    // Taking the mark off asks any phone that holds the photo to upload it again.
-    else
+    // Taking the mark off asks any phone that holds the photo to upload it again. A mark set meanwhile stays.
+    if (!copy)
       await this.vault.write(() => (asked && asked === this.records.get(id) ? [uploadMark(id, false)] : []));
     return copy;
   }
