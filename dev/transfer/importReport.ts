@@ -1,4 +1,3 @@
-import { statusOf, type Card } from '@/lib/cards/card';
 import type { Region } from '@/lib/cards/region';
 import { openBackup } from '@/lib/transfer/backup';
 import { openFile, readTableFile } from '@/lib/transfer/openFile';
@@ -6,7 +5,7 @@ import type { FoundCard, Problem, Question, Reading } from '@/lib/transfer/readi
 import { UserError } from '@/lib/userError';
 
 type ReportedProblem = Pick<Problem, 'row' | 'message'>;
-type Report = { cards: Partial<Card>[]; problems: ReportedProblem[] };
+type Report = { cards: Partial<FoundCard>[]; problems: ReportedProblem[] };
 
 /** Reads a file of any kind as the app does before the user has corrected anything. */
 export async function readAnyFile(bytes: Uint8Array, region: Region, passphrase?: string): Promise<Reading> {
@@ -17,22 +16,21 @@ export async function readAnyFile(bytes: Uint8Array, region: Region, passphrase?
   return openBackup(crypto, file.sealed, passphrase);
 }
 
-export function reportedCard(card: FoundCard): Partial<Card> {
-  const { retailer, cardNumber, pin, barcodeValue, barcodeFormat, balanceMinor, currency, expiresOn, notes } =
-    card;
-  const status = statusOf(card.archived, balanceMinor);
-  return {
-    retailer,
-    cardNumber,
-    pin,
-    barcodeValue,
-    barcodeFormat,
-    balanceMinor,
-    currency,
-    expiresOn,
-    status,
-    notes,
-  };
+const REPORTED = [
+  'retailer',
+  'cardNumber',
+  'pin',
+  'barcodeValue',
+  'barcodeFormat',
+  'balanceMinor',
+  'currency',
+  'expiresOn',
+  'status',
+  'notes',
+] as const;
+
+function reportedCard(card: FoundCard): Partial<FoundCard> {
+  return Object.fromEntries(REPORTED.map((name) => [name, card[name]]));
 }
 
 const OPEN_POINTS: Record<Question['topic'], string> = {

@@ -9,8 +9,12 @@ function decrypt(key: Buffer, box: Buffer, associatedData: string): Buffer {
   return Buffer.concat([decipher.update(box.subarray(12, -16)), decipher.final()]);
 }
 
+function passphraseKey(passphrase: string, salt: string): Buffer {
+  return pbkdf2Sync(passphrase.trim().normalize('NFC'), bytes(salt), 310_000, 32, 'sha256');
+}
+
 function vaultKeyOf({ id, key_id, key_salt, key_check, wrapped_key }, passphrase: string): Buffer {
-  const key = pbkdf2Sync(passphrase.trim().normalize('NFC'), bytes(key_salt), 310_000, 32, 'sha256');
+  const key = passphraseKey(passphrase, key_salt);
   const check = decrypt(key, bytes(key_check), `spendby|1|key-check|${key_id}|${id}`);
   if (check.toString() !== 'Spendby key check') throw new Error('The key check holds another text.');
   return decrypt(key, bytes(wrapped_key), `spendby|1|vault-key|${key_id}|${id}`);
@@ -47,4 +51,17 @@ export function decryptVault(profile, rows, passphrase: string) {
     return [id, { ...card, ...code, ...balanceOf(entries, card.currency) }];
   });
   return { cards: Object.fromEntries(cards), preferences: all('preferences')[0]?.values };
+}
+
+/** The cards, each with its balance, and the preferences in a backup file. */
+export function decryptBackup(file: string, passphrase: string) {
+  const { salt, check, content } = JSON.parse(file);
+  const key = passphraseKey(passphrase, salt);
+  if (decrypt(key, bytes(check), 'spendby|1|backup-check').toString() !== 'Spendby backup check')
+    throw new Error('The check holds another text.');
+  const { cards, preferences } = JSON.parse(decrypt(key, bytes(content), 'spendby|1|backup').toString());
+  return {
+    cards: cards.map((card) => ({ ...card, ...balanceOf(card.history, card.currency) })),
+    preferences,
+  };
 }

@@ -25,7 +25,7 @@ function ColumnList({ columns, roles, onChange }: ListProps): ReactNode {
   }
   return (
     <Divided>
-      {columns.map(({ index, name, samples: [sample] }) => {
+      {columns.map(({ index, name, values: [sample] }) => {
         const role = roles[index] ?? null;
         return (
           <View key={index}>

@@ -6,12 +6,13 @@ import { Row, SwitchRow } from '@/components/ui/Row';
 import type { ImportChoice } from '@/hooks/useImportChoice';
 import type { Draft } from '@/hooks/useImportFile';
 import { useSheets } from '@/hooks/useSheets';
+import { offsetsText } from '@/lib/reminders/wording';
 import type { PreferencesOffer } from '@/lib/transfer/preview';
 import { shortened } from '@/lib/transfer/reading';
 import { columnsOf, guessRoles } from '@/lib/transfer/sheet/columns';
 import type { Corrections } from '@/lib/transfer/sheet/readSheet';
 import type { Table } from '@/lib/transfer/sheet/table';
-import { listed, nounFor } from '@/lib/words';
+import { listed } from '@/lib/words';
 import { useWalletStore } from '@/stores/walletStore';
 import { ColumnsSheet } from './ColumnsSheet';
 import { FILE_KINDS } from './fileKinds';
@@ -75,12 +76,11 @@ function TableRows({
 }
 
 function offerText({ changes: { primaryCurrency, defaultOffsets }, overrules }: PreferencesOffer): string {
-  const nearest = defaultOffsets?.at(-1);
   return [
     primaryCurrency && `Totals in ${primaryCurrency}.`,
     defaultOffsets &&
-      (nearest
-        ? `Reminders ${listed(defaultOffsets)} ${nounFor(nearest, 'day')} before by default.`
+      (defaultOffsets.length > 0
+        ? `Reminders ${offsetsText(defaultOffsets)} before by default.`
         : 'No reminders by default.'),
     overrules && 'Replaces what you chose in Settings.',
   ]

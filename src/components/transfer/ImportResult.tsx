@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { DeliveryBanner } from '@/components/reminders/DeliveryBanner';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Divided } from '@/components/ui/Panel';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
+import { useNextMorning } from '@/hooks/useReminders';
 import { themedStyles } from '@/hooks/useTheme';
+import { remindersFrom } from '@/lib/reminders/mornings';
 import type { FoundCard, Problem } from '@/lib/transfer/reading';
 import { counted } from '@/lib/words';
 import { ProblemRow } from './PreviewRows';
@@ -41,18 +44,24 @@ function Count({ label, value, alarming }: { label: string; value: number; alarm
   );
 }
 
+function summaryOf(added: number, reminded: number): string {
+  if (added === 0) return 'No cards were added.';
+  const reminders = reminded === added ? ', with reminders' : `, ${reminded} with reminders`;
+  return `${counted(added, 'card is', 'cards are')} now in your wallet${reminded > 0 ? reminders : ''}.`;
+}
+
 type Props = { outcome: Outcome; leftOut: Problem[]; onDone: () => void };
 
 export function ImportResult({ outcome: { added, held }, leftOut, onDone }: Props): ReactNode {
   const styles = useStyles();
+  const nextMorning = useNextMorning();
+  const reminded = added.filter((card) => remindersFrom(card, nextMorning).length > 0).length;
   return (
     <>
       <View style={styles.hero}>
         <IconTile icon="checkmark" tone="success" size={64} />
         <Text color="muted" centered>
-          {added.length > 0
-            ? `${counted(added.length, 'card is', 'cards are')} now in your wallet.`
-            : 'No cards were added.'}
+          {summaryOf(added.length, reminded)}
         </Text>
       </View>
       <View style={[styles.well, styles.counts]}>
@@ -62,6 +71,7 @@ export function ImportResult({ outcome: { added, held }, leftOut, onDone }: Prop
         <View style={styles.rule} />
         <Count label="Left out" value={leftOut.length} alarming />
       </View>
+      {reminded > 0 && <DeliveryBanner />}
       <Button label="Open wallet" onPress={onDone} />
       {leftOut.length > 0 && (
         <Divided>

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { statusOf } from '../cards/card';
 import { amountRule, cardRules, checked, currencyRule, entryNoteRule } from '../cards/cardRules';
 import { ENTRY_KINDS, foldLedger } from '../cards/ledger';
 import { UserError } from '../userError';
@@ -71,7 +72,7 @@ export async function readContent(json: unknown): Promise<Reading> {
       }
       const details = checked(cardRules, { ...card, photoRef: null });
       const { balanceMinor, currency } = foldLedger(past.history, details.currency);
-      return { ...details, balanceMinor, currency, past };
+      return { ...details, balanceMinor, currency, status: statusOf(details.archived, balanceMinor), past };
     },
   );
   return { ...reading, preferences: content.preferences };

@@ -29,7 +29,9 @@ export function findCatimaTable({ rows, separator }: Grid): Table | null {
     );
   }
   const below = rows.filter(({ row }) => row > header.row);
-  const links = below.findIndex(({ cells }) => namesIn(filledCells(cells)).join() === 'cardid,groupid');
+  const links = below.findIndex(({ cells }) =>
+    ['cardid', 'groupid'].every((name) => namesIn(cells).includes(name)),
+  );
   return tableOf(namesIn(header.cells), links < 0 ? below : below.slice(0, links), { separator });
 }
 

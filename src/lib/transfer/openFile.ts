@@ -10,6 +10,7 @@ import { isZip, unzipCatima } from './zip';
 export type TableFile = { kind: 'sheet' | 'catima'; table: Table };
 export type OpenedFile = TableFile | { kind: 'backup'; sealed: SealedBackup };
 
+const OVERLONG_LINE = /^.{100000}/m;
 const NOT_UTF8 =
   'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” and choose that file.';
 
@@ -27,6 +28,8 @@ export function openFile(bytes: Uint8Array): OpenedFile {
   const text = textOf(isZip(bytes) ? unzipCatima(bytes) : bytes);
   const sealed = findBackup(text);
   if (sealed) return { kind: 'backup', sealed };
+  if (OVERLONG_LINE.test(text))
+    throw new UserError('This file has a line that is far too long for a table of cards.');
   const ours = untouchedExport(text);
   if (ours) return { kind: 'sheet', table: ours };
 

@@ -1,5 +1,5 @@
 import { fitBarcode } from '../cards/barcode';
-import type { CardDetails, ReminderOffset } from '../cards/card';
+import { statusOf, type Card, type CardDetails, type ReminderOffset } from '../cards/card';
 import { cardRules, checked, type CardInput } from '../cards/cardRules';
 import type { BalanceEntry } from '../cards/ledger';
 import type { Region } from '../cards/region';
@@ -10,7 +10,7 @@ import type { Preferences } from '../wallet/preferences';
 /** What only a backup knows about a card. */
 export type CardPast = { id: string; createdAt: number; history: BalanceEntry[] };
 
-export type FoundCard = CardDetails & { balanceMinor: number | null; past?: CardPast };
+export type FoundCard = CardDetails & Pick<Card, 'balanceMinor' | 'status'> & { past?: CardPast };
 
 export type Problem = {
   /** As a spreadsheet numbers it. Null when the problem is not one row's. */
@@ -67,7 +67,7 @@ export function foundCard(input: CardInput, balanceMinor: number | null, caution
   const details = checked(cardRules, input);
   const { notice } = fitBarcode(input.barcodeValue ?? null, input.barcodeFormat ?? 'NONE');
   if (notice) caution(notice);
-  return { ...details, balanceMinor };
+  return { ...details, balanceMinor, status: statusOf(details.archived, balanceMinor) };
 }
 
 /** Reads each item into a card. One that `read` refuses becomes a problem, and never stops the others. */

@@ -2,10 +2,11 @@ import { currencyOf } from '../../cards/currencies';
 import { parseAmount } from '../../cards/money';
 import type { DecimalMark, Region } from '../../cards/region';
 import { UserError } from '../../userError';
-import { quoted } from '../reading';
+import { quoted, type Caution } from '../reading';
 import { isBlank } from './cells';
-import { currenciesFor, currencyNamed, signInHeader } from './currencySigns';
+import { currenciesFor, currencyNamed, signInCaption, signInHeader } from './currencySigns';
 import type { Ask, ColumnText } from './questions';
+import type { Table } from './table';
 
 type Money = { balanceMinor: number | null; currency: string };
 
@@ -38,9 +39,10 @@ function decimalMarkIn(figure: string): DecimalMark[] {
 }
 
 export function minorUnitsOf(figure: string, currency: string, mark: DecimalMark): number {
-  const isExponent = /^\d([.,]\d{1,14})?E[+-]?\d\d?$/i.test(figure);
-  const { minor, error } = isExponent
-    ? parseAmount(String(Number(figure.replace(',', '.'))), currency)
+  // How a program writes a number: 1.85E+1, or 18.499999999999996 after a subtraction.
+  const isFloat = /^\d([.,]\d+)?E[+-]?\d\d?$|^\d+[.,]\d{10,}$/i.test(figure);
+  const { minor, error } = isFloat
+    ? parseAmount(String(Number(Number(figure.replace(',', '.')).toFixed(9))), currency)
     : parseAmount(EITHER.test(figure) ? figure.replace(otherMark(mark), '') : figure, currency, mark);
   if (error !== undefined) throw new UserError(`The balance ${quoted(figure)} cannot be read. ${error}`);
   return minor;
@@ -49,11 +51,13 @@ export function minorUnitsOf(figure: string, currency: string, mark: DecimalMark
 /** Reads the cells of a balance column. The column as a whole settles what "1.234" means; failing that, the user does. */
 export function moneyReader(
   column: ColumnText,
-  separator: string,
+  { separator, caption }: Table,
   region: Region,
-): (cell: string, currencyCell: string, ask: Ask) => Money {
-  const headerSign = signInHeader(column.header);
-  const shown = [...new Set(column.cells.flatMap((cell) => decimalMarkIn(partsOf(cell)?.figure ?? '')))];
+): (cell: string, currencyCell: string, ask: Ask, caution: Caution) => Money {
+  const headerSign = signInHeader(column.header) || signInCaption(caption);
+  const amounts = column.cells.flatMap((cell) => partsOf(cell) ?? []);
+  const shown = [...new Set(amounts.flatMap(({ figure }) => decimalMarkIn(figure)))];
+  const signed = [...new Set(amounts.map(({ sign }) => sign))].flatMap(currenciesFor);
   // Spreadsheets separate with semicolons where the comma is taken for decimals.
   const usual = separator === ';' ? ',' : '.';
 
@@ -75,7 +79,7 @@ export function moneyReader(
     );
   }
 
-  return (cell, currencyCell, ask) => {
+  return (cell, currencyCell, ask, caution) => {
     const stated = isBlank(currencyCell) ? '' : currencyCell;
     const unsigned = stated || headerSign;
     const likely = unsigned ? currencyNamed(unsigned, region.currency) : region.currency;
@@ -91,6 +95,9 @@ export function moneyReader(
     const currency = parts.sign ? currencyNamed(parts.sign, likely) : likely;
     if (stated && currency !== likely) {
       throw new UserError(`The balance ${quoted(cell)} is not in the row’s currency, ${likely}.`);
+    }
+    if (!parts.sign && !unsigned && signed.length > 0 && !signed.includes(currency)) {
+      caution(`Unlike other rows it names no currency, so its balance is taken as ${currency}.`);
     }
     return {
       balanceMinor: minorUnitsOf(parts.figure, currency, markFor(parts.figure, currency, ask)),

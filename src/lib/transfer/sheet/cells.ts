@@ -34,7 +34,7 @@ export function identifierOf(cell: string, what: string, caution?: Caution): str
   }
   if (/^[1-9]\d{11}(?!000)\d{3}0{3,}$/.test(cell)) {
     caution?.(`A spreadsheet may have turned the end of the ${what} into zeros. Compare it with the card.`);
-  } else if (/^\d+[.,]00?$|^\d{1,3}([.,]\d{3})+([.,]00)?$/.test(cell)) {
+  } else if (/^\d+[.,]\d\d?$|^\d{1,3}([.,]\d{3})+([.,]00)?$/.test(cell)) {
     caution?.(`A spreadsheet seems to have written the ${what} as an amount. Compare it with the card.`);
   }
   return cell;

@@ -1,5 +1,6 @@
 import { quoted, type Problem } from '../reading';
 import { isBlank } from './cells';
+import { currenciesFor } from './currencySigns';
 import { isDate } from './dateSpellings';
 import { claimsOf, namesSpending, RANK, ROLE_NAMES, type Claim, type Role } from './headerWords';
 import type { Table } from './table';
@@ -7,38 +8,38 @@ import type { Table } from './table';
 /** What each column of a table holds, or null where it is not imported. No role appears twice. */
 export type Roles = readonly (Role | null)[];
 
-export type Column = { index: number; header: string; name: string; samples: string[] };
+export type Column = { index: number; header: string; name: string; values: string[] };
 
-const SAMPLES = 50;
+const SAMPLE_SIZE = 50;
+const LONGEST_USUAL_PIN = 10;
 
 /** The columns that have a name or any value. */
 export function columnsOf({ headers, rows }: Table): Column[] {
   return headers.flatMap((header, index) => {
-    const samples: string[] = [];
-    for (const { cells } of rows) {
-      const cell = cells[index]?.trim() ?? '';
-      if (!isBlank(cell) && samples.push(cell) === SAMPLES) break;
-    }
-    return header || samples.length > 0
-      ? { index, header, name: header || `Column ${index + 1}`, samples }
+    const values = rows.map(({ cells }) => cells[index]?.trim() ?? '').filter((cell) => !isBlank(cell));
+    return header || values.length > 0
+      ? { index, header, name: header || `Column ${index + 1}`, values }
       : [];
   });
 }
 
-function mostly({ samples }: Column, fits: (cell: string) => boolean): boolean {
-  return samples.filter(fits).length * 2 > samples.length;
+function mostly({ values }: Column, fits: (cell: string) => boolean): boolean {
+  const first = values.slice(0, SAMPLE_SIZE);
+  return first.filter(fits).length * 2 > first.length;
 }
 
 const isNumberLike = (cell: string): boolean =>
   /(\d\D*){4}|^[A-Z\d]*\d[A-Z\d]*$|^[A-Z\d]{3,}(-[A-Z\d]{3,})+$/.test(cell.slice(0, 100));
 const isAmountLike = (cell: string): boolean => /^\D{0,4}\d[\d ,.']{0,9}\D{0,6}$/.test(cell);
-const countsRows = ({ samples }: Column): boolean =>
-  Number(samples[0]) < 100 && samples.every((cell) => /^\d{1,3}\.?$/.test(cell));
+const countsRows = ({ values }: Column): boolean =>
+  Number(values[0]) < 100 && values.every((cell) => /^\d{1,3}\.?$/.test(cell));
 
 /** Some names fit several roles: "Card" can head names or numbers, "No." can count the rows, "Used" can be money. */
 function suits(column: Column, { role, rank }: Claim): boolean {
   if (role === 'retailer') return rank < RANK.vague || !mostly(column, isNumberLike);
-  if (role === 'status') return rank < RANK.vague || !column.samples.some((cell) => /[2-9]|\d\d/.test(cell));
+  if (role === 'status') return rank < RANK.vague || !column.values.some((cell) => /[2-9]|\d\d/.test(cell));
+  if (role === 'balance') return rank < RANK.partial || !mostly(column, isDate);
+  if (role === 'pin') return rank < RANK.last || !mostly(column, (cell) => cell.length > LONGEST_USUAL_PIN);
   if (role !== 'cardNumber' || rank === RANK.best) return true;
   return !countsRows(column) && (rank < RANK.vague || mostly(column, isNumberLike));
 }
@@ -53,10 +54,10 @@ export function guessRoles(table: Table): Roles {
     claimsFor(column).map((claim) => ({
       ...claim,
       index: column.index,
-      unused: Number(column.samples.length === 0),
+      unlikely: Number(column.values.length === 0 || (claim.role === 'cardNumber' && countsRows(column))),
     })),
   );
-  claims.sort((a, b) => a.unused - b.unused || a.rank - b.rank || a.index - b.index);
+  claims.sort((a, b) => a.unlikely - b.unlikely || a.rank - b.rank || a.index - b.index);
   for (const { index, role } of claims) {
     if (roles[index] === null && !roles.includes(role)) roles[index] = role;
   }
@@ -69,10 +70,12 @@ export function withRole(roles: Roles, index: number, role: Role | null): Roles 
 }
 
 /** Why no row can be read with these roles, if that is so. */
-export function missingColumn(roles: Roles): Problem | null {
+export function missingColumn({ headers }: Table, roles: Roles): Problem | null {
   const missing = (what: string, name: string): Problem => ({
     row: null,
-    message: `No column was recognised as the ${what}. Choose it under Columns, or head it “${name}” in the file.`,
+    message: headers.some(Boolean)
+      ? `No column was recognised as the ${what}. Choose it under Columns, or head it “${name}” in the file.`
+      : `This file has no header row. Choose the ${what} under Columns, or add a row of column names to the file.`,
     leftOut: true,
   });
   if (!roles.includes('retailer')) return missing('retailer', ROLE_NAMES.retailer);
@@ -81,30 +84,36 @@ export function missingColumn(roles: Roles): Problem | null {
     : missing('card number', ROLE_NAMES.cardNumber);
 }
 
+const ifItHolds = (what: string): string => `If it holds the ${what}, choose that under Columns.`;
+
 function doubtAbout(column: Column, holderOf: (role: Role) => Column | undefined): string | null {
   const rankOf = (role: Role): number =>
     claimsOf(holderOf(role)?.header ?? '').find((claim) => claim.role === role)?.rank ?? 0;
-  const rival = claimsFor(column).find(({ role, rank }) => rank === rankOf(role) || role === 'cardNumber');
+  const rival = claimsFor(column).find(
+    ({ role, rank }) => (rank === rankOf(role) && role !== 'notes') || role === 'cardNumber',
+  );
   if (rival)
     return `It could also be the column for ${ROLE_NAMES[rival.role]}, which ${quoted(holderOf(rival.role)?.name ?? '')} is taken for.`;
+  const balances = holderOf('balance');
+  if (balances && claimsFor(column)[0]?.role === 'balance' && column.values.length > balances.values.length) {
+    return `Cards with nothing under ${quoted(balances.name)} get no balance.`;
+  }
+  if (!holderOf('currency') && mostly(column, (cell) => currenciesFor(cell).length > 0))
+    return ifItHolds('currency');
   if (namesSpending(column.header)) {
     return rankOf('balance') >= RANK.vague
       ? 'What was spent is not taken off the balances, so check them.'
       : null;
   }
-  if (!holderOf('expiresOn') && mostly(column, isDate))
-    return 'If its dates are the expiry, choose that under Columns.';
-  if (countsRows(column) && column.samples[0] === '1') return null;
-  if (!holderOf('pin') && mostly(column, (cell) => /^\d{4,8}$/.test(cell)))
-    return 'If it holds the PIN, choose that under Columns.';
-  return !holderOf('balance') && mostly(column, isAmountLike)
-    ? 'If it holds the balance, choose that under Columns.'
-    : null;
+  if (!holderOf('expiresOn') && mostly(column, isDate)) return ifItHolds('expiry');
+  if (countsRows(column) && column.values[0] === '1') return null;
+  if (!holderOf('pin') && mostly(column, (cell) => /^\d{4,8}$/.test(cell))) return ifItHolds('PIN');
+  return !holderOf('balance') && mostly(column, isAmountLike) ? ifItHolds('balance') : null;
 }
 
 /** Columns that the guess leaves out although they may hold something that a card needs. */
 export function doubtsAbout(table: Table, roles: Roles): Problem[] {
-  const columns = columnsOf(table).filter(({ samples }) => samples.length > 0);
+  const columns = columnsOf(table).filter(({ values }) => values.length > 0);
   const holderOf = (role: Role): Column | undefined => columns.find(({ index }) => roles[index] === role);
   return columns.flatMap((column) => {
     const doubt = roles[column.index] === null && doubtAbout(column, holderOf);

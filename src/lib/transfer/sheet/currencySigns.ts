@@ -83,6 +83,14 @@ export function currencyNamed(sign: string, likely: string): string {
   );
 }
 
+export const COMMON_CURRENCY = /[€£]|\b(?:USD|EUR|GBP|CHF|CAD|AUD|MXN|[Ee]uros?)\b/g;
+
+/** The currency in a title such as "All amounts in EUR", if it names just one. */
+export function signInCaption(caption: string): string {
+  const signs = [...new Set(caption.match(COMMON_CURRENCY))].join(' ');
+  return currenciesFor(signs).length > 0 ? signs : '';
+}
+
 /** The currency in a header such as "Balance (€)" or "Amount in CHF". */
 export function signInHeader(header: string): string {
   const words = header.split(/[\s()[\],:/_]+|([€£])/).filter(Boolean);

@@ -1,4 +1,5 @@
 import { folded } from '../../words';
+import { COMMON_CURRENCY } from './currencySigns';
 
 export const ROLE_NAMES = {
   retailer: 'Retailer',
@@ -24,7 +25,7 @@ export const RANK = { best: 0, plain: 1, partial: 2, vague: 3, last: 4 } as cons
 // The patterns are for English, German, French and Spanish names without accents, spaces or small words.
 const SMALL_WORDS = /\b(of|the|on|in|my|der|des|am|de|du|d|la|le|l|del|el|en|au|a)\b/g;
 const CARD =
-  '(e?gift(card|certificate|voucher)?|gc|card|voucher|coupon|(geschenk|gutschein)?karten?|(geschenk)?gutschein|carte(cadeau)?|bon(achat|cadeau)?|chequecadeau|tarjeta(regalo)?|vale|cupon)';
+  '(e?gift(card|certificate|voucher)?|gc|card|certificate|voucher|coupon|(geschenk|gutschein)?karten?|(geschenk)?gutschein|carte(cadeau)?|bon(achat|cadeau)?|chequecadeau|tarjeta(regalo)?|vale|cupon)';
 const NUMBER = '(number|num|no|nr|nbr|n|nummer|numero|nro)';
 const CODE = '(code|codigo)';
 const NAME = '(name|nom|nombre)';
@@ -34,11 +35,11 @@ const LEFT =
   '(remaining|remainder|left|current|available|unused|rest|verbleibend|aktuell|ue?brig|restante?|actuel|actual|disponible)(e[sr]?|o)?';
 const BALANCE = '(balance|bal|guthaben|saldo|solde|kontostand)';
 const AMOUNT =
-  '(amount|amt|value|worth|credit|betrag|wert|montant|valeur|importe|valor|monto|cantidad|credito)';
+  '(amount|amt|value|worth|denomination|credit|betrag|wert|montant|valeur|importe|valor|monto|cantidad|credito)';
 const FIRST = '(initiale?|original|starting|start|opening|face|purchase|anfangs|nenn|inicial|origine)';
 const DATE = '(date|datum|fecha)';
 const EXPIRY =
-  '(exp|expiry|expires?|expiration|expiring|(valid|good)(until|till?|thru|through|to)|validity|(use|spend|redeem)(by|before)|bestbefore|deadline|ablauf|verfalls?|verfae?llt|lae?uftab|(gue?ltig|einlosbar|einzulosen)bis|gue?ltigkeits?|(valable|valide)jusqu|(fin|limite)?validite|echeance|limite(utilisation)?|caducidad|caduca|vencimiento|vence|expiracion|expira|valid[ao]hasta|validez|vigencia)';
+  '(exp|expiry|expires?|expiration|expiring|(valid|good)(until|till?|thru|through|to)|validity|(use|spend|redeem)(by|before)|bestbefore|deadline|ablauf|verfalls?|verfae?llt|lae?uftab|(gue?ltig|einlosbar|einzulosen)bis|gue?ltigkeits?|(valable|valide)jusqu|(fin|limite)?validite|echeance|utiliseravant|limite(utilisation)?|caducidad|caduca|vencimiento|vence|expiracion|expira|valid[ao]hasta|validez|vigencia)';
 const BARCODE = '(barcode|strichcode|codebarres?|codigobarras)';
 const KIND = '(format|formato|type|typ|tipo|art)';
 const NOTES =
@@ -50,7 +51,11 @@ const whole = (pattern: string): RegExp => new RegExp(`^${CARD}?(${pattern})${CA
 
 const WHOLE_NAMES: [Role, number, RegExp][] = [
   ['retailer', RANK.plain, whole(`${NAME}?${SHOP}${NAME}?`)],
-  ['retailer', RANK.vague, whole(`${CARD}s?|${CARD}${NAME}|${NAME}${CARD}|where|place|wo|ou|donde|lugar`)],
+  [
+    'retailer',
+    RANK.vague,
+    whole(`${CARD}s?|${CARD}${NAME}|${NAME}${CARD}|where(touse)?|place|wo|einlosbarbei|ou|donde|lugar`),
+  ],
   ['retailer', RANK.last, whole(`${NAME}|title|titel|titre|titulo|bezeichnung|libelle`)],
   ['cardNumber', RANK.best, whole(`${CARD}${NUMBER}|${NUMBER}${CARD}`)],
   [
@@ -80,7 +85,7 @@ const WHOLE_NAMES: [Role, number, RegExp][] = [
     whole(`${FIRST}(${BALANCE}|${AMOUNT})|(${BALANCE}|${AMOUNT})${FIRST}|total|summe|somme`),
   ],
   ['currency', RANK.plain, whole(`(currency|curr|cur|ccy|wae?hrung|devise|monnaie|moneda|divisa)${CODE}?`)],
-  ['expiresOn', RANK.plain, whole(`${DATE}?${EXPIRY}(${DATE}|at)?`)],
+  ['expiresOn', RANK.plain, whole(`${DATE}?${EXPIRY}(${DATE}|at|on)?`)],
   ['expiresOn', RANK.vague, whole(`until|bis|hasta|jusqu|frist|${DATE}?(end|ends|ende|due|fin)${DATE}?`)],
   ['status', RANK.plain, whole('status|zustand|statut|etat|estado')],
   [
@@ -121,7 +126,7 @@ const TOTAL =
 const LONGEST_NAME = 60;
 
 function bareName(header: string): string {
-  return folded(header.slice(0, LONGEST_NAME).replace(/\b(USD|EUR|GBP|CHF|CAD|AUD|MXN)\b/, ''))
+  return folded(header.slice(0, LONGEST_NAME).replace(COMMON_CURRENCY, ''))
     .replace(/[([].*[)\]]/, ' ')
     .replace(/[#№]|\bn\.? ?[°º]/g, ' number ')
     .replace(/_/g, ' ')

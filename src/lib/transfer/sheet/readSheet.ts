@@ -64,7 +64,7 @@ export async function readSheet(
   corrections: Corrections,
 ): Promise<Reading> {
   const { roles = guessRoles(table), currency = defaults.currency } = corrections;
-  const missing = missingColumn(roles);
+  const missing = missingColumn(table, roles);
   if (missing) return { cards: [], problems: [missing], questions: [] };
 
   const cellsOf =
@@ -76,7 +76,7 @@ export async function readSheet(
     header: header(role),
     cells: table.rows.map((row) => cellsOf(row)(role)),
   });
-  const moneyIn = moneyReader(column('balance'), table.separator, { ...defaults, currency });
+  const moneyIn = moneyReader(column('balance'), table, { ...defaults, currency });
   const expiryIn = expiryReader(column('expiresOn'), defaults.dateOrder);
   const { questions, askAbout } = questionnaire(corrections);
   const firstRows = new Map<string, number>();
@@ -86,13 +86,13 @@ export async function readSheet(
     if (hasSplitAmount(table, row, roles.indexOf('balance'))) throw new MisalignedRowError();
     const cell = cellsOf(row);
     const codes = codesIn(cell, header, table.exact, caution);
-    const money = moneyIn(cell('balance'), cell('currency'), askAbout(row.row));
+    const money = moneyIn(cell('balance'), cell('currency'), askAbout(row.row), caution);
     const status = statusIn(cell('status'), header('status'), caution);
     const spentButFunded = status === 'empty' && Boolean(money.balanceMinor);
     if (spentButFunded) caution('It is marked as used but has a balance, so it goes to Archived.');
     return foundCard(
       {
-        retailer: cell('retailer'),
+        retailer: table.exact ? cell('retailer') : cell('retailer').replace(/\s+/g, ' '),
         ...codes,
         ...expiryIn(cell('expiresOn'), askAbout(row.row)),
         currency: money.currency,

@@ -12,13 +12,16 @@ import { CSV_COLUMNS } from '../csvExport';
 import { checkCardCount } from '../files';
 import type { Problem } from '../reading';
 import { compact } from './cells';
-import { headerScore, isTotalLabel, namesCardColumns } from './headerWords';
+import { isUnitsRow, withoutTotals } from './fillerRows';
+import { headerScore, namesCardColumns } from './headerWords';
 
 export type Grid = { rows: CsvRow[]; separator: string };
 
 export type Table = Grid & {
   /** Empty texts when the file has no header row. */
   headers: string[];
+  /** The titles above the header. */
+  caption: string;
   /** How many cells a row may have. */
   width: number;
   /** Our own export, byte for byte, so every cell means exactly what it says. */
@@ -45,9 +48,9 @@ export function tableOf(headers: string[], rows: CsvRow[], rest: Partial<Table>)
   if (rows.length === 0) throw new UserError('This file has column names but no cards below them.');
   checkCardCount(rows.length);
   // Some programs end every row but the header with a separator.
-  const narrowest = Math.min(...rows.map(({ cells }) => cells.length));
+  const narrowest = Math.min(...rows.map(({ cells }) => (hasSeveralCells(cells) ? cells.length : Infinity)));
   const width = Math.max(headers.length, narrowest);
-  return { headers, rows, width, separator: ',', exact: false, strays: [], ...rest };
+  return { headers, rows, width, separator: ',', caption: '', exact: false, strays: [], ...rest };
 }
 
 export function untouchedExport(text: string): Table | null {
@@ -71,6 +74,7 @@ function tidied(text: string): string {
     .replace(/\r\n?/g, '\n')
     .replace(/[\u00a0\u2007\u2009\u202f]/g, ' ')
     .replace(/\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f\u200b\u200e\u202a-\u202e\ufeff]/g, '')
+    .replace(/[０-９Ａ-Ｚａ-ｚ]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - 0xfee0))
     .replace(/^```\w*$/gm, '');
 }
 
@@ -94,29 +98,6 @@ export function splitRows(original: string): Grid {
   return { rows, separator };
 }
 
-/** A label such as "Total" with nothing beside it that could be a card number. */
-function isTotal({ cells }: CsvRow): boolean {
-  const filled = filledCells(cells);
-  return (
-    filled.some(isTotalLabel) &&
-    filled.every(
-      (cell) => isTotalLabel(cell) || /^\s*(\D{0,4}\d{1,5}([ .,']\d{1,3}){0,2}\D{0,12}|\D{1,3})$/.test(cell),
-    )
-  );
-}
-
-/** A row such as ", (EUR), DD/MM/YYYY" that says more about the columns. */
-function isUnits({ cells }: CsvRow): boolean {
-  const isUnit = (cell: string): boolean =>
-    /^([([].*[)\]]|[^a-z]{1,3}|[dmytja]+([./-][dmytja]+)+|text|date)$/i.test(cell);
-  const units = filledCells(cells).map((cell) => cell.trim());
-  return (
-    !/\d/.test(units.join()) &&
-    units.every((cell) => isUnit(cell) || /^[A-Z]{3}$/.test(cell)) &&
-    !/[\u0370-\u1fff\u3000-\uffff]/.test(units.join())
-  );
-}
-
 function stray({ row }: CsvRow, message: string): Problem {
   return { row, message, leftOut: true };
 }
@@ -133,11 +114,7 @@ export function findTable({ rows, separator }: Grid): Table {
   const header = best(top, ({ cells }) => headerScore(cells)) ?? (holdsNumber(widest.cells) ? null : widest);
   if (!header) {
     const unnamed = widest.cells.map(() => '');
-    return tableOf(
-      unnamed,
-      rows.filter((row) => !isTotal(row)),
-      { separator },
-    );
+    return tableOf(unnamed, withoutTotals(rows), { separator });
   }
 
   const named = filledCells(header.cells).length;
@@ -150,7 +127,7 @@ export function findTable({ rows, separator }: Grid): Table {
 
   const names = compact(header.cells.join());
   const isRepeat = ({ cells }: CsvRow): boolean => !holdsNumber(cells) && compact(cells.join()) === names;
-  let below = rows.filter((row) => row.row > header.row && !isTotal(row) && !isRepeat(row));
+  let below = withoutTotals(rows.filter((row) => row.row > header.row && !isRepeat(row)));
   const second = below.find(({ cells }) => !/\d/.test(cells.join()) && namesCardColumns(cells));
   if (second) {
     below = below.filter(({ row }) => row < second.row);
@@ -158,9 +135,13 @@ export function findTable({ rows, separator }: Grid): Table {
       stray(second, 'A table with other columns starts here. Save it as a file of its own to import it.'),
     );
   }
-  const units = below[0] && isUnits(below[0]) ? below.shift()?.cells : undefined;
+  const units = below[0] && isUnitsRow(below[0]) ? below.shift()?.cells : undefined;
   const headers = header.cells.map((name, i) => (units?.[i]?.trim() ? `${name} (${units[i]})` : name).trim());
-  return tableOf(headers, below, { separator, strays });
+  const caption = rows
+    .slice(0, rows.indexOf(header))
+    .flatMap(({ cells }) => cells)
+    .join(' ');
+  return tableOf(headers, below, { separator, strays, caption: strays.length > 0 ? '' : caption });
 }
 
 export class MisalignedRowError extends UserError {
