@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
+import { hasExpired } from '@/lib/cards/expiry';
 import { preferencesOffer, sortAgainst, type PreferencesOffer } from '@/lib/transfer/preview';
 import type { FoundCard, Reading } from '@/lib/transfer/reading';
 import { useWalletStore } from '@/stores/walletStore';
+import { useToday } from './useDates';
 import { usePlan } from './usePlan';
 
 export type ImportChoice = {
@@ -10,17 +12,18 @@ export type ImportChoice = {
   chosen: ReadonlySet<FoundCard>;
   /** The plan has no place for another. */
   full: boolean;
-  choose: (cards: Iterable<FoundCard>) => void;
+  choose: (cards: FoundCard[]) => void;
   preferences: (PreferencesOffer & { wanted: boolean }) | null;
   wantPreferences: (wanted: boolean) => void;
 };
 
-/** What of a file is to be imported. Until the user chooses, that is every new card for which the plan has a place. */
+/** What of a file is to be imported. Until the user chooses, as many new cards as fit the plan, spendable ones first. */
 export function useImportChoice(reading: Reading): ImportChoice {
   const vault = useWalletStore((state) => state.wallet?.vault);
   const snapshot = useWalletStore((state) => state.wallet?.snapshot);
   const { places } = usePlan();
-  const [picked, setPicked] = useState<{ reading: Reading; places: number; cards: Set<FoundCard> }>();
+  const today = useToday();
+  const [picked, setPicked] = useState<{ places: number; positions: Set<number> }>();
   const [wanted, wantPreferences] = useState<boolean>();
 
   const sorted = useMemo(
@@ -29,8 +32,13 @@ export function useImportChoice(reading: Reading): ImportChoice {
   );
   const fresh = [...(sorted?.fresh.keys() ?? [])];
   // Whoever upgrades from here does so to have all of the cards.
-  const stands = picked?.reading === reading && (places < Infinity || picked.places === Infinity);
-  const chosen = new Set((stands ? fresh.filter((card) => picked.cards.has(card)) : fresh).slice(0, places));
+  const stands = picked && (places < Infinity || picked.places === Infinity);
+  const spendable = (card: FoundCard): number =>
+    Number(card.status === 'active' && !hasExpired(card.expiresOn, today));
+  const wantedCards = stands
+    ? fresh.filter(({ position }) => picked.positions.has(position))
+    : [...fresh].sort((a, b) => spendable(b) - spendable(a) || a.position - b.position);
+  const chosen = new Set(wantedCards.slice(0, places));
   const offer =
     vault && snapshot && reading.preferences && preferencesOffer({ vault, snapshot }, reading.preferences);
 
@@ -39,7 +47,7 @@ export function useImportChoice(reading: Reading): ImportChoice {
     held: sorted?.held ?? [],
     chosen,
     full: chosen.size >= places,
-    choose: (cards) => setPicked({ reading, places, cards: new Set(cards) }),
+    choose: (cards) => setPicked({ places, positions: new Set(cards.map(({ position }) => position)) }),
     preferences: offer ? { ...offer, wanted: wanted ?? !offer.overrules } : null,
     wantPreferences,
   };

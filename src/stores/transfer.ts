@@ -13,8 +13,10 @@ import { UserError } from '@/lib/userError';
 import { checkPassphrase } from './passphrase';
 import { freePlaces } from './planStore';
 import { usePresenceStore } from './presenceStore';
-import { syncNow } from './syncStore';
+import { syncNow, useSyncStore } from './syncStore';
 import { wallet } from './walletStore';
+
+export type ImportOutcome = { added: FoundCard[]; held: number; unchosen: number };
 
 const PULL_MS = 3_000;
 
@@ -53,7 +55,12 @@ export async function importCards(
   found: readonly FoundCard[],
   chosen: ReadonlySet<FoundCard>,
   onProgress: OnProgress,
-): Promise<{ added: FoundCard[]; held: number }> {
+): Promise<ImportOutcome> {
+  await catchUp();
+  // Until then a card that the account holds already would be taken for a new one.
+  if (useSyncStore.getState().firstDownload) {
+    throw new UserError('Your wallet is still downloading. Import once all of it has arrived.');
+  }
   const { fresh, held } = sortAgainst(wallet(), found);
   const additions = [...fresh].filter(([card]) => chosen.has(card));
   if (additions.length > freePlaces()) {
@@ -63,5 +70,9 @@ export async function importCards(
     additions.map(([, newCard]) => newCard),
     onProgress,
   );
-  return { added: additions.map(([card]) => card), held: held.length };
+  return {
+    added: additions.map(([card]) => card),
+    held: held.length,
+    unchosen: fresh.size - additions.length,
+  };
 }

@@ -86,7 +86,7 @@ test('a spreadsheet is previewed, corrected, fitted to the plan and imported wit
   await radio(page, 'Balance').click();
   await button(page, 'Done').click();
   const first = page.getByRole('checkbox').first();
-  await expect(first).toContainText(`€12.50 · Expires Feb 1, ${year}`);
+  await expect(first).toContainText(`€12.50 · •••• 700 Expires Feb 1, ${year}`);
   await first.click();
   await expect(button(page, 'Import 9 cards')).toBeEnabled();
 

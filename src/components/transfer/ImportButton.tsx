@@ -9,9 +9,9 @@ import type { Draft } from '@/hooks/useImportFile';
 import { messageOf } from '@/lib/userError';
 import { counted } from '@/lib/words';
 import { toast } from '@/stores/toastStore';
-import { catchUp, importCards } from '@/stores/transfer';
+import { importCards, type ImportOutcome } from '@/stores/transfer';
 import { wallet } from '@/stores/walletStore';
-import { ImportProgress, ImportResult, type Outcome } from './ImportResult';
+import { ImportProgress, ImportResult } from './ImportResult';
 
 function labelFor({ chosen, preferences }: ImportChoice): string {
   if (chosen.size > 0) return `Import ${counted(chosen.size, 'card')}`;
@@ -27,7 +27,7 @@ export function ImportButton({
   choice: ImportChoice;
 }): ReactNode {
   const [progress, setProgress] = useState({ done: 0, total: 0 });
-  const [outcome, setOutcome] = useState<Outcome>();
+  const [outcome, setOutcome] = useState<ImportOutcome>();
   const [leaving, setLeaving] = useState(false);
   const { chosen, preferences } = choice;
 
@@ -36,7 +36,6 @@ export function ImportButton({
     const report = (done: number, total: number): void =>
       setProgress({ done: Math.floor((done / total) * chosen.size), total: chosen.size });
     report(0, 1);
-    await catchUp();
     const imported = await importCards(reading.cards, chosen, report);
     if (preferences?.wanted) {
       await wallet()

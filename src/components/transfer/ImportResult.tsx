@@ -10,11 +10,10 @@ import { radius, space } from '@/constants/theme';
 import { useNextMorning } from '@/hooks/useReminders';
 import { themedStyles } from '@/hooks/useTheme';
 import { remindersFrom } from '@/lib/reminders/mornings';
-import type { FoundCard, Problem } from '@/lib/transfer/reading';
+import type { Problem } from '@/lib/transfer/reading';
 import { counted } from '@/lib/words';
+import type { ImportOutcome } from '@/stores/transfer';
 import { ProblemRow } from './PreviewRows';
-
-export type Outcome = { added: FoundCard[]; held: number };
 
 const MOST_NAMED = 20;
 
@@ -50,9 +49,9 @@ function summaryOf(added: number, reminded: number): string {
   return `${counted(added, 'card is', 'cards are')} now in your wallet${reminded > 0 ? reminders : ''}.`;
 }
 
-type Props = { outcome: Outcome; leftOut: Problem[]; onDone: () => void };
+type Props = { outcome: ImportOutcome; leftOut: Problem[]; onDone: () => void };
 
-export function ImportResult({ outcome: { added, held }, leftOut, onDone }: Props): ReactNode {
+export function ImportResult({ outcome: { added, held, unchosen }, leftOut, onDone }: Props): ReactNode {
   const styles = useStyles();
   const nextMorning = useNextMorning();
   const reminded = added.filter((card) => remindersFrom(card, nextMorning).length > 0).length;
@@ -62,6 +61,7 @@ export function ImportResult({ outcome: { added, held }, leftOut, onDone }: Prop
         <IconTile icon="checkmark" tone="success" size={64} />
         <Text color="muted" centered>
           {summaryOf(added.length, reminded)}
+          {unchosen > 0 && ` ${counted(unchosen, 'other was', 'others were')} not selected.`}
         </Text>
       </View>
       <View style={[styles.well, styles.counts]}>

@@ -13,16 +13,12 @@ type CardProps = { card: FoundCard; tick?: { on: boolean; toggle: (card: FoundCa
 export function FoundCardRow({ card, tick }: CardProps): ReactNode {
   const today = useToday();
   const format = useDateFormat();
-  const facts = [
-    balanceText(card),
-    expiryText(card.expiresOn, today, (date) => format(date, { year: true })),
-    card.archived ? 'Archived' : `••${lastDigits(numberOf(card))}`,
-  ];
+  const which = card.archived ? 'Archived' : `•••• ${lastDigits(numberOf(card))}`;
+  const expiry = expiryText(card.expiresOn, today, (date) => format(date, { year: true }));
   const row = {
     leading: <Monogram retailer={card.retailer} />,
     title: card.retailer,
-    // A narrow screen breaks the line between two facts, never inside one.
-    subtitle: facts.map((fact) => fact.replace(/ /g, '\u00a0')).join('\u00a0· '),
+    subtitle: `${balanceText(card)} · ${which}\n${expiry}`,
   };
   if (!tick) return <Row {...row} />;
   return (

@@ -1,7 +1,7 @@
 import { fromDayNumber, localDateOf, type CalendarDate } from '../cards/calendarDate';
 import { UserError } from '../userError';
 import { filledCells, type CsvRow } from './csv';
-import { foundCard, quoted, readEach, shortened, type Defaults, type Reading } from './reading';
+import { checkedCard, quoted, readEach, shortened, type Defaults, type Reading } from './reading';
 import { minorUnitsOf } from './sheet/amounts';
 import { barcodeFormatOf, identifierOf } from './sheet/cells';
 import { currencyNamed } from './sheet/currencySigns';
@@ -59,7 +59,7 @@ export function readCatima(table: Table, defaults: Defaults): Promise<Reading> {
         caution(`Its ${shortened(balance)} points are not money, so it has no balance here.`);
       }
       const cardNumber = identifierOf(cell('cardid'), 'card number');
-      return foundCard(
+      return checkedCard(
         {
           retailer: cell('store'),
           cardNumber,

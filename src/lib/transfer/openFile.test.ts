@@ -148,7 +148,7 @@ describe('a mangled file is refused in words, or gives cards that can all be sav
       if (!reading) continue;
       const wallet = await localWallet();
       await wallet.addCards([...sortAgainst(wallet, reading.cards).fresh.values()]);
-      expect(wallet.snapshot.cards).toMatchObject(reading.cards.map(({ past, ...card }) => card));
+      expect(wallet.snapshot.cards).toMatchObject(reading.cards.map(({ past, position, ...card }) => card));
     }
   });
 });

@@ -47,7 +47,7 @@ export function sortAgainst(wallet: Holder, found: readonly FoundCard[]): Sorted
   const fresh = new Map<FoundCard, NewCard>();
   const unmatched = new Map(wallet.snapshot.cardsById);
   for (const card of found) {
-    const { past, ...details } = card;
+    const { past, position, status, ...details } = card;
     const place = past && placed(past, wallet);
     if (!place || !unmatched.delete(place.id)) fresh.set(card, { ...details, ...place });
   }

@@ -10,7 +10,10 @@ import type { Preferences } from '../wallet/preferences';
 /** What only a backup knows about a card. */
 export type CardPast = { id: string; createdAt: number; history: BalanceEntry[] };
 
-export type FoundCard = CardDetails & Pick<Card, 'balanceMinor' | 'status'> & { past?: CardPast };
+export type CardContent = CardDetails & Pick<Card, 'balanceMinor' | 'status'> & { past?: CardPast };
+
+/** `position` is its place in the file, which stays the same however the file is read. */
+export type FoundCard = CardContent & { position: number };
 
 export type Problem = {
   /** As a spreadsheet numbers it. Null when the problem is not one row's. */
@@ -60,7 +63,7 @@ export function quoted(text: string): string {
   return `“${shortened(text)}”`;
 }
 
-export function foundCard(input: CardInput, balanceMinor: number | null, caution: Caution): FoundCard {
+export function checkedCard(input: CardInput, balanceMinor: number | null, caution: Caution): CardContent {
   if (!input.retailer) throw new UserError('This row has no retailer.');
   if (!input.cardNumber && !input.barcodeValue)
     throw new UserError('This row has no card number or barcode.');
@@ -74,17 +77,17 @@ export function foundCard(input: CardInput, balanceMinor: number | null, caution
 export async function readEach<T>(
   items: readonly T[],
   placeOf: (item: T) => { row: number | null; retailer: string },
-  read: (item: T, caution: Caution) => FoundCard,
+  read: (item: T, caution: Caution) => CardContent,
 ): Promise<Reading> {
   const reading: Reading = { cards: [], problems: [], questions: [] };
   function report(item: T, message: string, leftOut: boolean): void {
     const { row, retailer } = placeOf(item);
     reading.problems.push({ row, retailer: shortened(retailer), message, leftOut });
   }
-  await mapInBatches(items, (item) => {
+  await mapInBatches([...items.entries()], ([position, item]) => {
     const cautions: string[] = [];
     try {
-      reading.cards.push(read(item, (message) => cautions.push(message)));
+      reading.cards.push({ ...read(item, (message) => cautions.push(message)), position });
       cautions.forEach((message) => report(item, message, false));
     } catch (error) {
       if (!(error instanceof UserError)) throw error;

@@ -3,12 +3,12 @@ import { UserError } from '../../userError';
 import { unguarded, type CsvRow } from '../csv';
 import { identityOf } from '../preview';
 import {
-  foundCard,
+  checkedCard,
   readEach,
   type Answers,
   type Caution,
   type Defaults,
-  type FoundCard,
+  type CardContent,
   type Reading,
 } from '../reading';
 import { moneyReader } from './amounts';
@@ -81,7 +81,7 @@ export async function readSheet(
   const { questions, askAbout } = questionnaire(corrections);
   const firstRows = new Map<string, number>();
 
-  function cardIn(row: CsvRow, caution: Caution): FoundCard {
+  function cardIn(row: CsvRow, caution: Caution): CardContent {
     checkAlignment(table, row);
     if (hasSplitAmount(table, row, roles.indexOf('balance'))) throw new MisalignedRowError();
     const cell = cellsOf(row);
@@ -90,7 +90,7 @@ export async function readSheet(
     const status = statusIn(cell('status'), header('status'), caution);
     const spentButFunded = status === 'empty' && Boolean(money.balanceMinor);
     if (spentButFunded) caution('It is marked as used but has a balance, so it goes to Archived.');
-    return foundCard(
+    return checkedCard(
       {
         retailer: table.exact ? cell('retailer') : cell('retailer').replace(/\s+/g, ' '),
         ...codes,
@@ -105,7 +105,7 @@ export async function readSheet(
     );
   }
 
-  function homeMadeCardIn(row: CsvRow, caution: Caution): FoundCard {
+  function homeMadeCardIn(row: CsvRow, caution: Caution): CardContent {
     const card = cardIn(row, caution);
     const identity = [compact(undamaged(card.retailer, 'retailer')), identityOf(card), card.pin].join('\n');
     if (firstRows.has(identity))
