@@ -4,7 +4,7 @@ import { fromDayNumber } from '@/lib/cards/calendarDate';
 import { REMINDER_OFFSETS } from '@/lib/cards/card';
 import { MAX_LENGTH } from '@/lib/cards/cardRules';
 import { CURRENCIES } from '@/lib/cards/currencies';
-import { ENTRY_KINDS } from '@/lib/cards/ledger';
+import { ENTRY_KINDS, foldLedger } from '@/lib/cards/ledger';
 import { MAX_AMOUNT_MINOR } from '@/lib/cards/money';
 import { localWallet } from '../../dev/accounts/localWallet';
 
@@ -66,8 +66,13 @@ export const anyContent = fc.record({
 
 export async function walletHolding({ cards, preferences }) {
   const wallet = await localWallet();
-  const withIds = (history) => history.map((each) => ({ ...each, id: wallet.newId() }));
-  await wallet.addCards(cards.map((each) => ({ ...each, history: withIds(each.history) })));
+  await wallet.addCards(
+    cards.map((each) => {
+      // Entries of one moment would be ordered by their random ids.
+      const history = each.history.map((one, i) => ({ ...one, id: wallet.newId(), at: one.at * 4 + i }));
+      return { ...each, history, currency: foldLedger(history, each.currency).currency };
+    }),
+  );
   await wallet.setPreferences(preferences);
   return wallet;
 }

@@ -55,7 +55,7 @@ test('any wallet comes back whole in a new account', async () => {
       expect(kept(restored)).toEqual(kept(old));
       expect(preferences).toEqual(old.snapshot.preferences);
     }),
-    { seed: 7, numRuns: 6 },
+    { seed: 7, numRuns: 6, endOnFailure: true },
   );
 });
 

@@ -50,7 +50,6 @@ describe('the table', () => {
 
   test.each([
     ['#,Card,Code\n1,Forever 21,AQ12-BX99', { retailer: 'Forever 21', cardNumber: 'AQ12-BX99', pin: null }],
-    ['Card #,Store,Code\n1,Spa,7788', { cardNumber: '7788', pin: null }],
     ['Name,Store,Card\nAnn,Total,12345', { retailer: 'Total', cardNumber: '12345' }],
     ['Store,Code,Amount,Remaining\nSpa,7788,50,20', { balanceMinor: 2000 }],
     ['All in EUR\nStore,Code,Amount\nSpa,7788,50', { currency: 'EUR' }],
@@ -79,6 +78,7 @@ describe('the table', () => {
     [column('Date', ['2028-03-31']), null, 'If it holds the expiry'],
     [column('Balance (cents)', ['500']), null, 'If it holds the balance'],
     ['Store,Code,Balance,Balance\nSpa,7788,5,6', null, 'could also be the column for Balance'],
+    ['Card #,Store,Code\n1,Spa,7788', null, 'Card number, which “Code” is taken for'],
     ['Store,Code,Amount,Spent\nSpa,7788,50,20', null, 'not taken off'],
     ['Store,Code\nSpa,6036281234567890000', 2, 'into zeros'],
     [column('Balance', ['€5', '6']), 3, 'taken as USD'],
