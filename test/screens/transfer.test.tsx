@@ -9,6 +9,10 @@ import { launchApp, PASSPHRASE, press, sampleCard, screen, setOnline, setUpDevic
 
 jest.mock('@/device/pickFile', () => ({ pickFile: jest.fn() }));
 jest.mock('@/device/shareFile', () => ({ shareFile: jest.fn() }));
+jest.mock('@/lib/supabase/profiles', () => ({
+  ...jest.requireActual('./backend').profiles,
+  replaceProfile: async () => true,
+}));
 
 async function choose(text) {
   pickFile.mockResolvedValueOnce(text && { name: 'cards', bytes: toUtf8(text) });
