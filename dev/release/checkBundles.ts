@@ -15,8 +15,8 @@ function holdsSecretKey(text: string): boolean {
   return /sb_secret_[\w-]{20}/.test(text) || claims.some((claim) => claim.includes('service_role'));
 }
 
-function faultsInModules(sourceMap: string): string[] {
-  const { sources } = JSON.parse(sourceMap) as { sources: string[] };
+function faultsInModules(sources: string[]): string[] {
+  if (sources.length === 0) return ['has no bundle with a source map'];
   const faults = sources
     .filter((source) => /^\/?(dev|test)\/|^\/?(app|src)\/.*\.test\./.test(source))
     .map((source) => `holds ${source}`);
@@ -32,17 +32,18 @@ function faultsInText(text: string): string[] {
 
 /** What must not ship but is in this export. Its source maps tell which modules went into each bundle. */
 export function faultsInExport(folder: string): string[] {
-  const files = readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((file) =>
-    /\.(js|hbc|html|json|map)$/.test(file),
-  );
-  const unmapped = PLATFORMS.filter(
-    (platform) => !files.some((file) => file.endsWith('.map') && file.split(path.sep).includes(platform)),
-  );
+  const files = readdirSync(folder, { recursive: true, encoding: 'utf8' });
+  const read = (file: string): string => readFileSync(path.join(folder, file), 'utf8');
+  const modulesOf = (platform: string): string[] =>
+    files
+      .filter((file) => file.endsWith('.map') && file.split(path.sep).includes(platform))
+      .flatMap((file) => (JSON.parse(read(file)) as { sources: string[] }).sources);
   return [
-    ...unmapped.map((platform) => `${platform} has no bundle with a source map`),
-    ...files.flatMap((file) => {
-      const check = file.endsWith('.map') ? faultsInModules : faultsInText;
-      return check(readFileSync(path.join(folder, file), 'utf8')).map((fault) => `${file} ${fault}`);
-    }),
+    ...PLATFORMS.flatMap((platform) =>
+      faultsInModules(modulesOf(platform)).map((fault) => `${platform} ${fault}`),
+    ),
+    ...files
+      .filter((file) => /\.(js|hbc|html|json)$/.test(file))
+      .flatMap((file) => faultsInText(read(file)).map((fault) => `${file} ${fault}`)),
   ];
 }

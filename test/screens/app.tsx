@@ -26,7 +26,7 @@ jest.mock('@/device/notifier', () => ({
 export const EMAIL = 'ada@example.com';
 export const PASSPHRASE = 'otter violin maple crater';
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 20_000 });
 
 function listenersOf(source) {
   const listeners = new Set();

@@ -3,13 +3,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { LockScreen } from '@/components/account/LockScreen';
 import { ReminderHost } from '@/components/reminders/ReminderHost';
 import { AppMark } from '@/components/ui/AppMark';
+import { SheetStage } from '@/components/ui/SheetStage';
 import { space } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 import { launch, resumeSession } from '@/stores/launch';
 import { useSessionStore } from '@/stores/sessionStore';
 import { FailureScreen } from './FailureScreen';
 import { Navigator } from './Navigator';
-import { SheetStage } from './SheetStage';
 
 export function RunningApp(): ReactNode {
   const colors = useColors();

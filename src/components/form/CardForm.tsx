@@ -67,7 +67,7 @@ export function CardForm({ card, draft }: { card?: Card; draft?: CardDraft | nul
   return (
     <Screen header={<Header title={opened ? 'Edit card' : 'Add card'} />} footer={footer}>
       <BasicsPanel form={form} cardId={id} />
-      <ExpiryPanel form={form} />
+      <ExpiryPanel form={form} saved={card} />
       <BarcodePanel form={form} />
       <Panel>
         <NotesField form={form} />

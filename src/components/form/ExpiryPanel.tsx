@@ -4,9 +4,10 @@ import { ExpiryFields } from '@/components/reminders/ExpiryFields';
 import { Panel } from '@/components/ui/Panel';
 import { region } from '@/device/region';
 import type { CardFormState } from '@/hooks/useCardForm';
+import type { Card } from '@/lib/cards/card';
 import { parseAmount } from '@/lib/cards/money';
 
-export function ExpiryPanel({ form }: { form: CardFormState }): ReactNode {
+export function ExpiryPanel({ form, saved }: { form: CardFormState; saved?: Card }): ReactNode {
   const { control } = form;
   const [retailer, balance, currency, expiresOn, neverExpires, reminderOffsets] = useWatch({
     control,
@@ -23,6 +24,7 @@ export function ExpiryPanel({ form }: { form: CardFormState }): ReactNode {
           currency,
           balanceMinor: parseAmount(balance, currency, region.decimalMark).minor ?? null,
         }}
+        saved={saved}
         error={errors.expiresOn?.message}
         warning={form.doubtAbout('expiresOn')}
       />

@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { NotificationPreview } from '@/components/ui/NotificationPreview';
-import { CountSheets } from '@/components/ui/Sheet';
+import { AnySheetOpen } from '@/components/ui/SheetStage';
 import { notifierHost } from '@/device/notifierHost';
 import { useNextMorning, useVoice } from '@/hooks/useReminders';
 import { remindersFrom } from '@/lib/reminders/mornings';
@@ -29,22 +29,14 @@ function useGoodPlaceToAsk(): boolean {
 
 /** Turns true once `due` has held for a moment and no sheet is open, and stays so while it holds. */
 function useTurnOnStage(due: boolean): boolean {
-  const countSheets = use(CountSheets);
+  const taken = use(AnySheetOpen);
   const [hasTurn, setHasTurn] = useState(false);
   if (hasTurn && !due) setHasTurn(false);
   useEffect(() => {
-    if (!due || hasTurn) return;
-    const timer = setInterval(async () => {
-      const openSheets = await new Promise<number>((resolve) =>
-        countSheets((count) => {
-          resolve(count);
-          return count;
-        }),
-      );
-      if (openSheets === 0) setHasTurn(true);
-    }, PAUSE_MS);
-    return () => clearInterval(timer);
-  }, [due, hasTurn, countSheets]);
+    if (!due || taken) return;
+    const timer = setTimeout(() => setHasTurn(true), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [due, taken]);
   return hasTurn;
 }
 

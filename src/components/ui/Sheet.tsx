@@ -4,6 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   use,
@@ -22,6 +23,7 @@ import { onBackRequest } from '@/device/backRequest';
 import { themedStyles } from '@/hooks/useTheme';
 import { together } from '@/lib/together';
 import { Divider } from './Panel';
+import { CountSheets } from './SheetStage';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -44,17 +46,16 @@ export type SheetProps = Openable & {
 /** Set for whatever is drawn inside a sheet. */
 export const InsideSheet = createContext<{ dismiss: () => void; arrived: boolean } | null>(null);
 
-/** Lets a sheet tell the screens beneath it that they are covered. */
-export const CountSheets = createContext<(update: (openSheets: number) => number) => void>(() => {});
-
 const SLIDE = { duration: 220 };
 
 export function Sheet(props: SheetProps): ReactNode {
   const id = useId();
+  // A tapped notification can put another screen on top, which the sheet must not cover.
+  const open = useIsFocused() && props.open;
   // Outlasts `open` by the slide down. Each opening has its own number, and so its own fresh content.
   const [showing, setShowing] = useState({ open: false, mounted: false, opening: 0 });
-  if (props.open !== showing.open) {
-    setShowing({ open: props.open, mounted: true, opening: showing.opening + Number(props.open) });
+  if (open !== showing.open) {
+    setShowing({ open, mounted: true, opening: showing.opening + Number(open) });
   }
   useEffect(() => {
     if (showing.open || !showing.mounted) return;
@@ -65,7 +66,7 @@ export function Sheet(props: SheetProps): ReactNode {
   return (
     showing.mounted && (
       <Portal>
-        <SheetLayer key={`${id}.${showing.opening}`} {...props} />
+        <SheetLayer key={`${id}.${showing.opening}`} {...props} open={open} />
       </Portal>
     )
   );

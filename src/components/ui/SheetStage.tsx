@@ -1,7 +1,10 @@
 import { PortalProvider } from '@gorhom/portal';
-import { useState, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { CountSheets } from '@/components/ui/Sheet';
+
+/** Lets a sheet tell the screens beneath it that they are covered. */
+export const CountSheets = createContext<(update: (openSheets: number) => number) => void>(() => {});
+export const AnySheetOpen = createContext(false);
 
 /** Out of reach for screen readers, and in a browser for the keyboard too. */
 function outOfReach(when: boolean): ViewProps & { inert: boolean } {
@@ -22,7 +25,7 @@ export function SheetStage({
       <CountSheets value={setOpenSheets}>
         <PortalProvider>
           <View collapsable={false} style={styles.screens} {...outOfReach(openSheets > 0)}>
-            {children}
+            <AnySheetOpen value={openSheets > 0}>{children}</AnySheetOpen>
           </View>
         </PortalProvider>
       </CountSheets>
