@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
@@ -24,6 +24,9 @@ import {
   type,
 } from './app';
 
+jest.mock('@/device/notifier', () => ({
+  notifier: new (jest.requireActual('../fakes/fakeNotifier').FakeNotifier)(),
+}));
 jest.mock('@/lib/supabase/scan', () => ({ scanOnServer: jest.fn() }));
 jest.mock('@/lib/supabase/photos', () => ({ photoBucket: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -126,7 +129,8 @@ test('a photo picked while app lock covers the app is not lost, and the camera i
   launchImageLibraryAsync.mockReturnValue(new Promise((resolve) => (pick = resolve)));
   await openScanner();
   await changeDeviceSettings({ appLock: true });
-  await press('Choose a photo');
+  // `press` would wait for the picker to close.
+  fireEvent.press(await screen.findByRole('button', { name: 'Choose a photo' }));
   await setAppState('background');
   await setAppState('active');
   expect(camera()).toBeNull();
