@@ -1,6 +1,7 @@
 import { fromDayNumber, localDateOf, type CalendarDate } from '../cards/calendarDate';
 import { UserError } from '../userError';
 import { filledCells, type CsvRow } from './csv';
+import { checkCardCount } from './files';
 import { checkedCard, quoted, readEach, shortened, type Defaults, type Reading } from './reading';
 import { minorUnitsOf } from './sheet/amounts';
 import { barcodeFormatOf, identifierOf } from './sheet/cells';
@@ -45,6 +46,7 @@ function expiryOf(text: string): CalendarDate | null {
 }
 
 export function readCatima(table: Table, defaults: Defaults): Promise<Reading> {
+  checkCardCount(table.rows.length);
   const cellOf = ({ cells }: CsvRow, name: string): string =>
     cells[table.headers.indexOf(name)]?.trim() ?? '';
   return readEach(

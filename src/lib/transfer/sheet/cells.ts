@@ -26,18 +26,25 @@ export function undamaged(cell: string, what: string): string {
 }
 
 /** A number, PIN or barcode is text. Once a spreadsheet has rounded it, its digits are gone. */
-export function identifierOf(cell: string, what: string, caution?: Caution): string {
+export function identifierOf(cell: string, what: string): string {
   if (EXPONENT.test(cell)) {
     throw new UserError(
       `The ${what} ${quoted(cell)} was damaged by a spreadsheet. Format its column as text and type it in again.`,
     );
   }
-  if (/^[1-9]\d{11}(?!000)\d{3}0{3,}$/.test(cell)) {
-    caution?.(`A spreadsheet may have turned the end of the ${what} into zeros. Compare it with the card.`);
-  } else if (/^\d+[.,]\d\d?$|^\d{1,3}([.,]\d{3})+([.,]00)?$/.test(cell)) {
-    caution?.(`A spreadsheet seems to have written the ${what} as an amount. Compare it with the card.`);
-  }
   return cell;
+}
+
+/** Takes off the grouping and the ".00" that a spreadsheet adds, and points out what else it may have done. */
+export function unformatted(cell: string, what: string, caution: Caution): string {
+  const whole = /^(\d+(?=[.,])|[1-9]\d{0,2}(?:[.,]\d{3})+)([.,]00?)?$/.exec(cell)?.[1];
+  const code = whole?.replace(/\D/g, '') ?? cell;
+  if (/^[1-9]\d{11}(?!000)\d{3}0{3,}$/.test(code)) {
+    caution(`A spreadsheet may have turned the end of the ${what} into zeros. Compare it with the card.`);
+  } else if (whole || /^\d+[.,]\d\d?$/.test(cell)) {
+    caution(`The ${what} ${quoted(cell)} is written like an amount. Compare it with the card.`);
+  }
+  return code;
 }
 
 const FORMATS: [BarcodeFormat, RegExp][] = [

@@ -27,7 +27,7 @@ const WEEKDAYS = (
 const FILLER =
   /^(st|nd|rd|th|er|of|the|de|del|le|el|den|am|end|ende|fin|exp|expires|valid|until|thru|by|gultig|bis|zum|jusqu|au|hasta)$/;
 const TIME_OF_DAY =
-  /(t|,? (at |um |a )?)\d\d?:\d\d(:\d\d([.,]\d+)?)? ?([ap]\.? ?m\.?|uhr|h)? ?(z|utc|gmt)? ?([+-]\d\d(:?\d\d)?)?$/;
+  /(t|,? (at |um |a )?)\d\d?(:| ?h ?)\d\d(:\d\d([.,]\d+)?)? ?([ap]\.? ?m\.?|uhr|h)? ?(z|utc|gmt)? ?([+-]\d\d(:?\d\d)?)?$/;
 const LONGEST_DATE = 60;
 
 // Spreadsheets count days from here. Only this century's counts are taken for dates.

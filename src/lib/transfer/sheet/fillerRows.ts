@@ -1,24 +1,29 @@
 import { filledCells, type CsvRow } from '../csv';
 import { isBlank } from './cells';
 import { currenciesFor } from './currencySigns';
-import { isTotalLabel } from './headerWords';
+import { isTotalLabel, type Role } from './headerWords';
 
-// A count, or an amount with decimals or a sign: nothing that could be a card number.
-const SUMMARY = /^(\D{0,4}(\d{1,3}( [a-z]+)?|\d[\d ,.']{0,12}[.,]\d+)?\D{0,4}|[^\w\s]\s?\d+|\d+\s?[^\w\s])$/i;
 const UNIT = /^([([].*[)\]]|[dmytja]{1,4}([./-][dmytja]{1,4}){1,2}|text|date)$/i;
 
-/** Total is also a retailer, so its row goes only when each long number in it is the sum of those above. */
-export function withoutTotals(rows: CsvRow[]): CsvRow[] {
-  const sums: number[] = [];
-  const isSum = (cell: string, column: number): boolean =>
-    Math.abs(Number(cell) / (sums[column] ?? 0) - 1) < 1e-5;
-  const summarises = (cell: string, column: number): boolean =>
-    isTotalLabel(cell) || SUMMARY.test(cell.trim()) || isSum(cell, column);
-  return rows.filter(({ cells }) => {
-    if (cells.some(isTotalLabel) && cells.every(summarises)) return false;
-    cells.forEach(
-      (cell, column) => (sums[column] = (sums[column] ?? 0) + (Number(cell.replace(',', '.')) || 0)),
-    );
+/** Total is also a retailer, so a row with a number goes only if that counts or adds up the numbers above it. */
+export function withoutTotals(rows: CsvRow[], cellsOf: (row: CsvRow) => (role: Role) => string): CsvRow[] {
+  const above = { count: 0, sum: 0, namedTotal: false };
+  return rows.filter((row) => {
+    const cell = cellsOf(row);
+    const isFree = (role: Role): boolean => isBlank(cell(role)) || isTotalLabel(cell(role));
+    const code = isFree('cardNumber') ? 'barcodeValue' : 'cardNumber';
+    const number = Number(cell(code));
+    const tallies = !above.namedTotal && (number === above.count || Math.abs(number / above.sum - 1) < 1e-14);
+    if (
+      isFree('retailer') &&
+      isFree('expiresOn') &&
+      (isFree(code) || tallies) &&
+      row.cells.some(isTotalLabel)
+    )
+      return false;
+    above.count++;
+    above.sum += number || 0;
+    above.namedTotal ||= isTotalLabel(cell('retailer'));
     return true;
   });
 }

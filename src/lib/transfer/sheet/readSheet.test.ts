@@ -88,6 +88,19 @@ describe('the table', () => {
     expect((await read(text)).problems).toMatchObject([problem(row, words, false)]);
   });
 
+  test('cards of the retailer Total, or with that word in a note, are not taken for totals', async () => {
+    const text =
+      'Store,Card #,Notes\nSpa,7000000000000001,\nZoo,7000000000000002,Total\nTotal,5001,\nTotal,5002,';
+    expect(valuesOf(await read(text), 'retailer')).toEqual(['Spa', 'Zoo', 'Total', 'Total']);
+  });
+
+  test('a number formatted as an amount keeps only its digits', async () => {
+    expect(await read('Store;Card #;PIN\nSpa;5.551.234;1234.0')).toMatchObject({
+      cards: [{ cardNumber: '5551234', pin: '1234' }],
+      problems: [problem(2, '5.551.234', false), problem(2, '1234.0', false)],
+    });
+  });
+
   test('a card sorted above the header is named', async () => {
     expect((await read(`Spa,778899,,5,,\n${CLEAN}`)).problems).toMatchObject([
       problem(1, 'above the column names'),

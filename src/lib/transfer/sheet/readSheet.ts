@@ -1,6 +1,7 @@
 import { MAX_LENGTH, type CardInput } from '../../cards/cardRules';
 import { UserError } from '../../userError';
 import { unguarded, type CsvRow } from '../csv';
+import { checkCardCount } from '../files';
 import { identityOf } from '../preview';
 import {
   checkedCard,
@@ -12,9 +13,19 @@ import {
   type Reading,
 } from '../reading';
 import { moneyReader } from './amounts';
-import { barcodeFormatOf, compact, formatNamed, identifierOf, isBlank, statusIn, undamaged } from './cells';
+import {
+  barcodeFormatOf,
+  compact,
+  formatNamed,
+  identifierOf,
+  isBlank,
+  statusIn,
+  undamaged,
+  unformatted,
+} from './cells';
 import { doubtsAbout, guessRoles, missingColumn, type Roles } from './columns';
 import { expiryReader } from './expiries';
+import { withoutTotals } from './fillerRows';
 import type { Role } from './headerWords';
 import { questionnaire, type ColumnText } from './questions';
 import { checkAlignment, MisalignedRowError, type Table } from './table';
@@ -30,8 +41,9 @@ const GARBLED = /\ufffd|Ã[\u00a1-\u00bfŸœ–„‰]|â€/;
 
 function codesIn(cell: Text, header: Text, exact: boolean, caution: Caution): Codes {
   function code(role: Role, what: string): string {
-    if (exact) return identifierOf(cell(role), what);
-    return isBlank(cell(role)) ? '' : identifierOf(undamaged(cell(role), what), what, caution);
+    const text = identifierOf(cell(role), what);
+    if (exact) return text;
+    return isBlank(text) ? '' : unformatted(undamaged(text, what), what, caution);
   }
   const [cardNumber, pin, barcodeValue] = [
     code('cardNumber', 'card number'),
@@ -71,10 +83,12 @@ export async function readSheet(
     ({ cells }: CsvRow): Text =>
     (role) =>
       unguarded(cells[roles.indexOf(role)]?.trim() ?? '');
+  const rows = table.exact ? table.rows : withoutTotals(table.rows, cellsOf);
+  checkCardCount(rows.length);
   const header: Text = (role) => table.headers[roles.indexOf(role)] ?? '';
   const column = (role: Role): ColumnText => ({
     header: header(role),
-    cells: table.rows.map((row) => cellsOf(row)(role)),
+    cells: rows.map((row) => cellsOf(row)(role)),
   });
   const moneyIn = moneyReader(column('balance'), table, { ...defaults, currency });
   const expiryIn = expiryReader(column('expiresOn'), defaults.dateOrder);
@@ -117,7 +131,7 @@ export async function readSheet(
   }
 
   const { cards, problems } = await readEach(
-    table.rows,
+    rows,
     (row) => ({ row: row.row, retailer: cellsOf(row)('retailer') }),
     table.exact ? cardIn : homeMadeCardIn,
   );

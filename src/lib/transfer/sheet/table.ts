@@ -9,10 +9,9 @@ import {
   type CsvRow,
 } from '../csv';
 import { CSV_COLUMNS } from '../csvExport';
-import { checkCardCount } from '../files';
 import type { Problem } from '../reading';
 import { compact } from './cells';
-import { isUnitsRow, withoutTotals } from './fillerRows';
+import { isUnitsRow } from './fillerRows';
 import { headerScore, namesCardColumns } from './headerWords';
 
 export type Grid = { rows: CsvRow[]; separator: string };
@@ -46,7 +45,6 @@ function best<T>(items: readonly T[], scoreOf: (item: T) => number): T | undefin
 
 export function tableOf(headers: string[], rows: CsvRow[], rest: Partial<Table>): Table {
   if (rows.length === 0) throw new UserError('This file has column names but no cards below them.');
-  checkCardCount(rows.length);
   // Some programs end every row but the header with a separator.
   const narrowest = Math.min(...rows.map(({ cells }) => (hasSeveralCells(cells) ? cells.length : Infinity)));
   const width = Math.max(headers.length, narrowest);
@@ -102,7 +100,7 @@ function stray({ row }: CsvRow, message: string): Problem {
   return { row, message, leftOut: true };
 }
 
-/** Finds the header among titles, and leaves out totals and repeats of the header. */
+/** Finds the header among titles, and leaves out repeats of it. */
 export function findTable({ rows, separator }: Grid): Table {
   const top = rows.filter(({ cells }) => hasSeveralCells(cells)).slice(0, HEADER_WITHIN);
   const widest = best(top, ({ cells }) => filledCells(cells).length);
@@ -114,7 +112,7 @@ export function findTable({ rows, separator }: Grid): Table {
   const header = best(top, ({ cells }) => headerScore(cells)) ?? (holdsNumber(widest.cells) ? null : widest);
   if (!header) {
     const unnamed = widest.cells.map(() => '');
-    return tableOf(unnamed, withoutTotals(rows), { separator });
+    return tableOf(unnamed, rows, { separator });
   }
 
   const named = filledCells(header.cells).length;
@@ -127,7 +125,7 @@ export function findTable({ rows, separator }: Grid): Table {
 
   const names = compact(header.cells.join());
   const isRepeat = ({ cells }: CsvRow): boolean => !holdsNumber(cells) && compact(cells.join()) === names;
-  let below = withoutTotals(rows.filter((row) => row.row > header.row && !isRepeat(row)));
+  let below = rows.filter((row) => row.row > header.row && !isRepeat(row));
   const second = below.find(({ cells }) => !/\d/.test(cells.join()) && namesCardColumns(cells));
   if (second) {
     below = below.filter(({ row }) => row < second.row);
