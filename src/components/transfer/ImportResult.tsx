@@ -61,7 +61,7 @@ export function ImportResult({ outcome: { added, held, unchosen }, leftOut, onDo
         <IconTile icon="checkmark" tone="success" size={64} />
         <Text color="muted" centered>
           {summaryOf(added.length, reminded)}
-          {unchosen > 0 && ` ${counted(unchosen, 'other was', 'others were')} not selected.`}
+          {unchosen > 0 && `\n${counted(unchosen, 'other was', 'others were')} not selected.`}
         </Text>
       </View>
       <View style={[styles.well, styles.counts]}>

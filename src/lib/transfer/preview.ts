@@ -36,7 +36,7 @@ function placed(past: CardPast, wallet: Holder): CardPast {
   );
 }
 
-export type Sorted = {
+type Sorted = {
   /** Each card that the wallet lacks, as it would be added. */
   fresh: Map<FoundCard, NewCard>;
   held: FoundCard[];

@@ -3,7 +3,7 @@ import type { DateOrder } from '../../cards/region';
 import { folded } from '../../words';
 
 /** The day that a text names under each order in which it names one. */
-export type DateReadings = Partial<Record<DateOrder, CalendarDate | null>>;
+type DateReadings = Partial<Record<DateOrder, CalendarDate | null>>;
 
 const MONTHS = [
   'january januar janner janvier enero',
