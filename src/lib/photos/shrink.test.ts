@@ -23,14 +23,14 @@ test.each([
 test('a shot is cut to the width of the viewfinder, however the phone was held', async () => {
   expect((await drawn(3024, 4032, PHONE)).area).toEqual({
     originX: 580,
-    originY: 774,
+    originY: 618,
     width: 1863,
-    height: 2484,
+    height: 2795,
   });
   expect((await drawn(4032, 3024, PHONE)).area).toEqual({
-    originX: 774,
+    originX: 618,
     originY: 580,
-    width: 2484,
+    width: 2795,
     height: 1863,
   });
 });

@@ -16,7 +16,8 @@ export type Picture = Size & {
 // A long screenshot any narrower than this loses its small print.
 const LEGIBLE_WIDTH = 720;
 const QUALITIES = [0.85, 0.6, 0.3];
-const FRAMED_SHAPE = 4 / 3;
+// Tall enough to hold the card frame when large text pushes it off centre.
+const FRAMED_SHAPE = 3 / 2;
 
 function shrunk({ width, height }: Size): Size {
   const legible = Math.max(SCAN_LONG_SIDE / Math.max(width, height), LEGIBLE_WIDTH / Math.min(width, height));
