@@ -1,10 +1,10 @@
 import type { ScanHints } from '../../_shared/scanContract.ts';
 import { heightOf } from '../box.ts';
-import { median, ranked } from '../numbers.ts';
+import { ranked } from '../numbers.ts';
 import { found, type Found } from './found.ts';
-import { isProse, type Row } from './rows.ts';
+import { isProse, usualHeightOf, type Row } from './rows.ts';
 import { valuesOf, type Value, type ValueOf } from './values.ts';
-import { CARD_TITLE, GIVING, NOT_A_BALANCE } from './vocabulary.ts';
+import { AMOUNT_RANGE, CARD_TITLE, GIVING, NOT_A_BALANCE, REMAINING } from './vocabulary.ts';
 
 type Amount = ValueOf<'amount'>;
 
@@ -12,7 +12,7 @@ type Amount = ValueOf<'amount'>;
 const CLOSE_SCORES = 0.4;
 
 function isCandidate({ label, row, currencies, end }: Amount): boolean {
-  if (NOT_A_BALANCE.test(row.folded.slice(end))) return false;
+  if (NOT_A_BALANCE.test(row.folded.slice(end)) || AMOUNT_RANGE.test(row.folded)) return false;
   if (label) return label.kind === 'amount';
   // Money in a sentence is a fee, unless the sentence hands it over.
   const isSentence = (row.text.match(/\p{L}{3,}/gu)?.length ?? 0) >= 4;
@@ -33,9 +33,11 @@ export function findBalance(
   hints: ScanHints,
 ): { balanceMinor?: Found<number>; currency?: Found<string> } {
   const amounts = valuesOf('amount', values);
-  const usualHeight = median(rows.map(heightOf));
+  const usualHeight = usualHeightOf(rows);
   const scoreOf = (amount: Amount): number =>
-    heightOf(amount) / usualHeight + (amount.label ? 2 : 0) - (isProse(amount.row) ? 1.5 : 0);
+    heightOf(amount) / usualHeight +
+    (amount.label ? 2 + Number(REMAINING.test(amount.label.row.folded)) : 0) -
+    (isProse(amount.row) ? 1.5 : 0);
   const [best, ...others] = ranked(amounts.filter(isCandidate), scoreOf);
   if (!best) return {};
 

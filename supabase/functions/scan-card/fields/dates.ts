@@ -1,6 +1,6 @@
 import type { ScanHints } from '../../_shared/scanContract.ts';
 import { spansIn, withoutOverlaps, type Row, type Span } from './rows.ts';
-import { asDigits, fold } from '../text.ts';
+import { asDigits, editDistance, fold } from '../text.ts';
 import { MONTHS } from './vocabulary.ts';
 
 export type DateOrder = ScanHints['dateOrder'];
@@ -21,11 +21,16 @@ function dayOf(yearText: string, month: number, day?: number): string | undefine
   return isReal ? date.toISOString().slice(0, 10) : undefined;
 }
 
-const monthOf = (name = ''): number => MONTHS.findIndex((start) => new RegExp(`^(${start})`).test(name)) + 1;
+/** From 1, for a name that is whole, cut short or slightly misread, and 0 for any other word. */
+function monthOf(word: string): number {
+  const isNear = (name: string): boolean =>
+    name.startsWith(word) || (word.length > 4 && editDistance(name, word) === 1);
+  return MONTHS.findIndex((names) => names.some(isNear)) + 1;
+}
 
 const PARTS: Record<string, string> = {
   DAY: String.raw`(\d\d?)(?:st|nd|rd|th|er)?`,
-  MONTH: `(?<![a-z])((?:${MONTHS.join('|')})[a-z]{0,7})`,
+  MONTH: '(?<![a-z])([a-z]{3,10})',
   YEAR: String.raw`(20\d\d|\d\d)`,
   MARK: ' ?[-/.,] ?',
   GAP: "(?:[-/.,' ]{0,4}| del? | of )",
@@ -61,12 +66,12 @@ const FORMS: [RegExp, (a: string, b: string, c: string) => Meanings][] = [
 /** Also returns what is shaped like a date but means none, so that it is not taken for anything else. */
 export function datesIn(row: Row): PrintedDate[] {
   const text = fold(row.text.replace(/(?<=[\d/])[Oo@Il](?![a-zA-Z])|(?<![a-zA-Z])[Oo@Il](?=\d)/g, asDigits));
+  const isOtherWord = (part: string): boolean => /^[a-z]/.test(part) && monthOf(part) === 0;
   return withoutOverlaps(
     FORMS.flatMap(([form, read]) =>
-      spansIn(row, text, form, ([, a = '', b = '', c = '']) => ({
-        type: 'date' as const,
-        meanings: read(a, b, c),
-      })),
+      spansIn(row, text, form, ([, a = '', b = '', c = '']) =>
+        [a, b].some(isOtherWord) ? undefined : { type: 'date' as const, meanings: read(a, b, c) },
+      ),
     ),
   );
 }

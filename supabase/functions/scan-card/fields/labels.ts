@@ -20,7 +20,8 @@ export function labelsIn(row: Row): Label[] {
   const found = tokens.flatMap((first, i) => {
     let letters = '';
     return tokens.slice(i, i + MOST_WORDS).flatMap(({ 0: token, index }) => {
-      letters += SPELLINGS.find(([, variants]) => variants.test(token))?.[0] ?? token;
+      letters +=
+        SPELLINGS.find(([, variants]) => variants.test(token))?.[0] ?? token.replace(/number$/, 'no');
       return KNOWN.flatMap((known) => {
         const allowed = slipsAllowed(known.letters.length);
         if (Math.abs(known.letters.length - letters.length) > allowed) return [];

@@ -14,21 +14,29 @@ const USUAL_LENGTH = { least: 12, most: 25 };
 const CONFIRMED = 0.99;
 /** A number with up to this share of its characters unlike the barcode's is a misread of it. */
 const NEAR_SHARE = 0.25;
+const GROUP_LENGTH = 4;
 
 /** The part of the barcode that the printed number is, or nearly is. Barcodes often add a product code in front. */
 function partLike(code: string, barcode = ''): { part: string; slips: number } | undefined {
   const plain = code.replaceAll('-', '');
   if (plain.length < 8 && plain !== barcode) return undefined;
   const isWhole = Math.abs(barcode.length - plain.length) <= 2;
-  if (!isWhole && (barcode.includes(plain) || barcode.includes(code))) return { part: code, slips: 0 };
+  if (!isWhole && (barcode.includes(plain) || barcode.includes(code))) {
+    // One group more may be a group that was not read.
+    return { part: code, slips: Number(barcode.length - plain.length <= GROUP_LENGTH && barcode !== code) };
+  }
   const part = isWhole ? barcode : barcode.slice(-plain.length);
   const slips = barcode === code ? 0 : editDistance(plain, part);
   return slips <= NEAR_SHARE * plain.length ? { part, slips } : undefined;
 }
 
-/** Letters and digits that look alike can be confused in every read, so such a code needs the user's eye. */
-const isRisky = ({ code, text, isRepaired }: Code): boolean =>
-  isRepaired || /[a-z@]/.test(text) || (/[A-Z]/.test(code) && /[O0I1S5Z]/.test(code));
+function isRisky({ code, text, isRepaired, row, start, end }: Code): boolean {
+  const isCutShort =
+    /^[^\s.,;)]\S*\w|^[.,]\d/.test(row.text.slice(end)) || /\d[^\s:#]$|[&"?]$/.test(row.text.slice(0, start));
+  // Letters and digits that look alike can be confused in every read.
+  const hasLookalikes = /[A-Z]/.test(code) && /[O0I1S5Z]/.test(code);
+  return isRepaired || isCutShort || hasLookalikes || /[a-z@]/.test(text);
+}
 
 const hasUsualLength = ({ code }: Code): boolean =>
   code.length >= USUAL_LENGTH.least && code.length <= USUAL_LENGTH.most;

@@ -1,10 +1,10 @@
 // A retailer has no label. Its name is the most prominent text that is nothing else, best if the card repeats it.
 import { DOUBTFUL_BELOW } from '../../_shared/scanContract.ts';
 import { heightOf, sharedWidth } from '../box.ts';
-import { median, ranked, ratio } from '../numbers.ts';
+import { ranked, ratio } from '../numbers.ts';
 import { found, type Found } from './found.ts';
 import type { Label } from './labels.ts';
-import { isProse, overlaps, spansIn, type Row, type Span } from './rows.ts';
+import { isProse, overlaps, spansIn, usualHeightOf, type Row, type Span } from './rows.ts';
 import { editDistance, fold, squeeze } from '../text.ts';
 import type { Value } from './values.ts';
 import { BEFORE_A_NAME, CARD_TITLE, NOT_IN_A_NAME, SMALL_WORDS } from './vocabulary.ts';
@@ -22,10 +22,9 @@ const SCORES = { least: 1.1, sure: 1.9, close: 0.3 };
 
 const WORDS = /[\p{L}\d](?:[\p{L}\d&'.+-]| (?=[\p{L}\d&+]))*/gu;
 const CAPITALISED = String.raw`\p{Lu}[\p{L}'&-]+`;
-const MENTION = new RegExp(
-  String.raw`(?<=\b(?:${BEFORE_A_NAME}) )${CAPITALISED}(?: (?:& |\d+ |de |d')?${CAPITALISED})*`,
-  'gu',
-);
+const PROPER_NAME = new RegExp(String.raw`${CAPITALISED}(?: (?:& |\d+ |de |d')?${CAPITALISED})*`, 'gu');
+/** The name in a web or mail address. */
+const DOMAIN = /[\w-]{4,}(?=\.[a-z]{2,}(?!\S*@))/g;
 
 /** With "gift card" blanked out by tabs, and the "your" and "from" that go with it. */
 function withoutTitle(text: string): string {
@@ -47,7 +46,11 @@ function isNameLike({ text }: Span): boolean {
 
 function headings(rows: Row[], values: Value[], labels: Label[]): Span[] {
   const fields = values.flatMap((value) =>
-    value.label ? [value, value.label] : /\d{3}|[$£€]/.test(value.text) ? [value] : [],
+    value.label
+      ? [value, value.label]
+      : value.type !== 'code' || /\d{3}|\d[A-Z]|[A-Z]\d/.test(value.text)
+        ? [value]
+        : [],
   );
   return rows
     .filter((row) => !isProse(row) && !/[@:]|\.[a-z]{2}|[!?,]$/.test(row.text))
@@ -58,8 +61,21 @@ function headings(rows: Row[], values: Value[], labels: Label[]): Span[] {
     );
 }
 
+/** Names inside running text: after "issued by", before "gift card", or spelt as the card's web address is. */
+function mentions(rows: Row[]): Span[] {
+  const domains = rows.flatMap(({ folded }) => folded.match(DOMAIN) ?? []).map(squeeze);
+  return rows.flatMap((row) => {
+    const text = withoutTitle(row.text);
+    const isRetailer = (name: Span): boolean =>
+      BEFORE_A_NAME.test(text.slice(0, name.start)) ||
+      (name.start > 0 && text.startsWith(' \t', name.end)) ||
+      domains.includes(squeeze(name.text));
+    return spansIn(row, text, PROPER_NAME, () => ({})).filter((name) => isNameLike(name) && isRetailer(name));
+  });
+}
+
 function namesIn(rows: Row[], values: Value[], labels: Label[]): Name[] {
-  const usualHeight = median(rows.map(heightOf));
+  const usualHeight = usualHeightOf(rows);
   const nameOf = (...parts: Span[]): Name => ({
     text: withoutTitle(parts.map(({ text }) => text).join(' '))
       .trim()
@@ -77,12 +93,10 @@ function namesIn(rows: Row[], values: Value[], labels: Label[]): Name[] {
 
   const spans = headings(rows, values, labels);
   const starts = spans.filter((span) => !spans.some((first) => wrapsTo(first, span)));
-  const mentions = rows
-    .flatMap((row) => spansIn(row, withoutTitle(row.text), MENTION, () => ({})))
-    .filter(isNameLike);
+
   return [
     ...starts.map((first) => nameOf(first, ...spans.filter((next) => wrapsTo(first, next)))),
-    ...mentions.map((mention) => ({ ...nameOf(mention), size: 0.6 })),
+    ...mentions(rows).map((mention) => ({ ...nameOf(mention), size: 0.6 })),
   ];
 }
 
@@ -103,7 +117,7 @@ export function findRetailer(
   barcodeText = '',
 ): Found<string> | undefined {
   const isRepeated = (name: Name): boolean => {
-    const elsewhere = rows.filter((row) => !name.rows.includes(row)).map(({ text }) => text);
+    const elsewhere = rows.map((row) => (name.rows.includes(row) ? row.folded.match(DOMAIN) : row.text));
     return (
       name.text.length >= 4 &&
       /\p{Lu}/u.test(name.text) &&

@@ -1,6 +1,6 @@
 // The lines as text to search, in which every match still knows its place and how well it was read.
 import { around, heightOf, sharedHeight, type Box } from '../box.ts';
-import { ranked, ratio } from '../numbers.ts';
+import { quantile, ranked, ratio } from '../numbers.ts';
 import type { Line, Word } from '../reading.ts';
 import { fold } from '../text.ts';
 
@@ -47,6 +47,10 @@ export function rowsOf(lines: Line[]): Row[] {
     else joined.push({ ...line });
   }
   return ranked(joined, ({ top }) => -top).map(rowOf);
+}
+
+export function usualHeightOf(rows: Row[]): number {
+  return quantile(rows.map(heightOf), 0.45);
 }
 
 export function spanOf(row: Row, start: number, end: number): Span {

@@ -18,12 +18,15 @@ export const SHORTEST_NUMBER = 6;
 /** In line heights, between a label and a value above or below it. */
 const MAX_STACK_GAP = 2.5;
 
+/** What follows the first date of "valid 01/15/2027 to 01/15/2029". */
+const RANGE_GOES_ON = /^ ?(-|to|au|al) ?(\d|[a-z]+ \d\d?, )/;
+
 const ACCEPTS: Record<LabelKind, (value: Value) => boolean> = {
   number: (value) => value.type === 'code' && value.code.length >= SHORTEST_NUMBER,
   pin: (value) => value.type === 'code' && value.code.length <= LONGEST_PIN,
   code: ({ type }) => type === 'code',
   otherCode: ({ type }) => type === 'code',
-  expiry: ({ type }) => type === 'date',
+  expiry: ({ type, row, end }) => type === 'date' && !RANGE_GOES_ON.test(row.folded.slice(end)),
   otherDate: ({ type }) => type === 'date',
   amount: ({ type }) => type === 'amount',
   otherMoney: ({ type }) => type === 'amount',
@@ -38,7 +41,8 @@ function distance(label: Label, value: Value): number {
     const between = wordsIn(
       follows ? label.row.text.slice(label.end, value.start) : label.row.text.slice(value.end, label.start),
     );
-    if (follows) return between <= 3 ? 0.2 * between : Infinity;
+    // The start of a range may stand between an expiry and its label.
+    if (follows) return between <= (label.kind === 'expiry' ? 5 : 3) ? 0.2 * between : Infinity;
     // "A $2.00 replacement fee".
     return value.type === 'amount' && between <= 1 ? 0.3 : Infinity;
   }

@@ -8,6 +8,7 @@ export const LABELS = {
     'card no, card id, card code, gift code, claim code, redemption code, redeem code, voucher no, voucher code',
     'voucher id, certificate no, certificate code, account no, coupon code',
     'karten no, kartennummer, kartencode, gutschein no, gutscheinnummer, gutscheincode, einlösecode',
+    'geschenkkartennummer, geschenkcode',
     'no de carte, no de la carte, no carte, carte no, no du bon, bon no, no de chèque, cadeau no, code cadeau, code carte',
     'no de tarjeta, no de la tarjeta, no tarjeta, tarjeta no, no de vale, vale no, código de canje, código regalo',
   ),
@@ -15,15 +16,15 @@ export const LABELS = {
   code: phrases('no, code, código'),
   pin: phrases(
     'pin, pin code, pin no, access no, access code, security code, security no, secret code, scratch code',
-    'verification code, validation code, activation code, cvv, cvc, csc',
-    'sicherheitscode, geheimzahl, prüfziffer, rubbelcode',
+    'verification code, validation code, activation code, passcode, password, challenge key, cvv, cvc, csc, cvn',
+    'sicherheitscode, geheimzahl, prüfziffer, rubbelcode, prüfcode, prüfnummer, kontrollnummer, zugangscode',
     'code pin, code confidentiel, code secret, code de sécurité, cryptogramme',
     'código pin, código de seguridad, código secreto, clave',
   ),
   expiry: phrases(
     'exp, exp date, expire, expires, expiry, expiry date, expiration, expiration date, valid thru, valid through',
     'valid until, valid till, valid to, good thru, good through, use by, use it by, used by, redeem by, redeemed by',
-    'spend by, until, before, end date, ends',
+    'valid, thru, spend by, spend it by, redeem it by, until, before, end date, ends',
     'gültig bis, einzulösen bis, einlösbar bis, bis, ablaufdatum, verfallsdatum, verfällt, gültigkeit, läuft ab',
     "valable jusqu'au, jusqu'au, jusqu'à, date limite, date d'expiration, validité, avant le, échéance",
     'válida hasta, hasta, caducidad, fecha de caducidad, caduca, vence, vencimiento, fecha de vencimiento, validez',
@@ -39,6 +40,7 @@ export const LABELS = {
     'order, order no, order id, seq, seq no, event, batch, batch no, lot, lot no, item, item no, sku, upc, ref, ref no',
     'reference, reference no, serial, serial no, transaction, transaction no, receipt, receipt no, invoice, invoice no',
     'confirmation no, customer no, member no, promo code, discount code, auth code, store no, terminal, vat no',
+    'tracking no, zip code, postal code, code postal, código postal',
     'call, tel, phone, phone no, help, helpline, hotline, customer service, customer care',
     'bestellnummer, bestell no, bestellung, beleg, beleg no, kundennummer, rechnung, seriennummer, telefon',
     'commande, commande no, no de commande, facture, no de série, service client',
@@ -46,6 +48,7 @@ export const LABELS = {
   ),
   otherDate: phrases(
     'date, issued, purchased, ordered, placed, sent, printed, activated, valid from, as of',
+    'not expire, never expires, no expiry, no expiry date, no expiration, no expiration date',
     'datum, kaufdatum, bestelldatum, ausgestellt, ausstellungsdatum, gültig ab',
     'émis, émise, acheté, valable du',
     'fecha, emitida, emitido, desde',
@@ -68,7 +71,7 @@ export const SPELLINGS: [string, RegExp][] = [
 
 /** What a card calls itself. It is matched on folded text. */
 export const CARD_TITLE =
-  /\b((e-?|digital )?gift ?(card|certificate|voucher)s?|e-?gift|a gift (for you|for|from)|gift$|(e-?)?voucher|(store|merchandise) credit|credit note|\w*-?gutschein(karte)?|geschenkkarte|(e-?)?(carte|cheque|bon)[ -]?cadeau|bon d.achat|(tarjeta|vale|cheque|bono) ?(de )?regalo)\b/g;
+  /\b((e-?|digital )?gift ?(card|certificate|voucher)s?|e-?gift|a gift (for you|for|from)|(gift|cheque|tarjeta)$|^(cadeau|regalo|card|certificate)$|(e-?)?voucher|(store|merchandise) credit|credit note|\w*-?gutschein(karte)?|geschenkkarte|(e-?)?(carte|cheque|bon)[ -]?cadeau|bon d.achat|(tarjeta|vale|cheque|bono) ?(de )?regalo)\b/g;
 
 /** Words of greetings, instructions and a phone's own screen, which a retailer's name hardly ever holds. */
 export const NOT_IN_A_NAME = new Set(
@@ -82,32 +85,29 @@ export const NOT_IN_A_NAME = new Set(
   ),
 );
 
-/** How each month's name begins. */
-export const MONTHS = [
-  'jan|ene',
-  'fe[bv]',
-  'ma[ei]?r|mrz',
-  'a[pvb]r',
-  'ma[yi]',
-  'jun|juin',
-  'jul|juil',
-  'aug|ao|ago',
-  'se[pt]',
-  'o[ck]t',
-  'nov',
-  'de[cz]|dic',
-];
+/** Each month's names, folded. */
+export const MONTHS = phrases(
+  'january januar janvier enero, february februar fevrier febrero, march marz maerz mrz mars marzo, april avril abril',
+  'may mai mayo, june juni juin junio, july juli juillet julio, august aout agosto, september septembre septiembre',
+  'october oktober octobre octubre, november novembre noviembre, december dezember decembre diciembre',
+).map((names) => names.split(' '));
 
 /** Words of a sentence that hands over money. */
 export const GIVING =
   /here is|here's|sent you|received|to spend|enjoy|erhalten|geschenkt|recu|offre|recibido/;
+
+/** Words that mark what is left, as against what the card was bought for. */
+export const REMAINING = /balance|remaining|current|guthaben|solde|saldo/;
+
+/** "$10 - $500": what the card can be loaded with. */
+export const AMOUNT_RANGE = /[$£€] ?[\d.,]+ ?(-|to|and) ?[$£€] ?\d|\b\d\d? ?€? ?(-|bis|a) ?\d+ ?€/;
 
 /** What follows an amount that is a monthly fee or a discount. */
 export const NOT_A_BALANCE =
   /^ ?(off\b|(a|per|pro|par|al) (month|monat|mois|mes)|monthly|rabatt|de (reduction|descuento))/;
 
 /** What small print says just before it names the retailer. */
-export const BEFORE_A_NAME = 'at|at any|[Ii]ssued by|bei|Filialen von|chez|magasins|boutiques|tiendas';
+export const BEFORE_A_NAME = /\b(at|at any|issued by|bei|filialen von|chez|magasins|boutiques|tiendas) $/i;
 
 /** The words inside a name that take no capital. */
 export const SMALL_WORDS = phrases('and, of, the, und, et, de, du, des, d, del, y');

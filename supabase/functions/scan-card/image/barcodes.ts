@@ -39,13 +39,16 @@ async function barcodesIn(image: Grey, engines: Engines): Promise<PlacedBarcode[
   }));
 }
 
-/** Undoes some blur, which otherwise greys out the thinnest bars. */
-function sharpened({ pixels, width, height }: Grey): Grey {
-  const sharp = new Uint8ClampedArray(pixels);
-  for (let at = 2 * width; at < pixels.length - 2 * width; at++)
-    sharp[at] =
-      4 * pixels[at]! -
-      0.75 * (pixels[at - 2]! + pixels[at + 2]! + pixels[at - 2 * width]! + pixels[at + 2 * width]!);
+/** Sharpens across the bars, which blur greys out, and smooths along them against grain. */
+function cleaned({ pixels, width, height }: Grey, isSideways: boolean): Grey {
+  const [across, along] = isSideways ? [2 * width, 2] : [2, 2 * width];
+  const [first, end] = [2 * width, pixels.length - 2 * width];
+  const smooth = new Uint8ClampedArray(pixels);
+  for (let at = first; at < end; at++)
+    smooth[at] = (pixels[at - along]! + pixels[at]! + pixels[at + along]!) / 3;
+  const sharp = new Uint8ClampedArray(smooth);
+  for (let at = first; at < end; at++)
+    sharp[at] = 3 * smooth[at]! - smooth[at - across]! - smooth[at + across]!;
   return { pixels: new Uint8Array(sharp.buffer), width, height };
 }
 
@@ -59,12 +62,16 @@ export async function findBarcodes(
   if (found.length > 0) return found;
 
   const { width, height } = image;
-  const tilt = textAngle - (Math.round(textAngle / (Math.PI / 2)) * Math.PI) / 2;
+  const quarterTurns = Math.round(textAngle / (Math.PI / 2));
+  const tilt = textAngle - (quarterTurns * Math.PI) / 2;
   const inPhoto = ({ x, y }: Point): Point => {
     const from = rotated({ x: x - width / 2, y: y - height / 2 }, tilt);
     return { x: from.x + width / 2, y: from.y + height / 2 };
   };
-  const level = await barcodesIn(sharpened(resampled(image, width, height, inPhoto)), engines);
+  const level = await barcodesIn(
+    cleaned(resampled(image, width, height, inPhoto), quarterTurns % 2 !== 0),
+    engines,
+  );
   return level.map((barcode) => ({ ...barcode, corners: barcode.corners.map(inPhoto) }));
 }
 

@@ -24,8 +24,10 @@ function isAlike({ letters }: Chain, mark: Mark, contrastRatio: number): boolean
 
 function takesLetter(chain: Growing, mark: Mark): boolean {
   const [height, own] = [heightOf(chain.end), heightOf(mark)];
+  // Old-style figures hang half below their neighbours.
+  const overlap = mark.left - chain.reach < 0.3 * height ? 0.45 : 0.6;
   return (
-    sharedHeight(chain.end, mark) > 0.6 * Math.min(height, own) &&
+    sharedHeight(chain.end, mark) > overlap * Math.min(height, own) &&
     ratio(height, own) < MAX_HEIGHT_RATIO &&
     isAlike(chain, mark, MAX_CONTRAST_RATIO)
   );

@@ -15,9 +15,16 @@ const SIDE_MARGIN = 14;
 const BLEED = 1.5;
 /** The share of the range at each end that becomes pure paper or pure ink, which removes grain. */
 const CLIP = 0.12;
+/** How far to look for them, in crop pixels: past the widest stroke, and past a space. */
+const REACH = { paper: 15, ink: 31 };
 
+/** Each value becomes the `pick` of those within `radius`, which is one less than a power of two. */
 function spread(values: number[], radius: number, pick: (...some: number[]) => number): number[] {
-  return values.map((_, i) => pick(...values.slice(Math.max(0, i - radius), i + radius + 1)));
+  if (radius === 0) return values;
+  const step = (radius + 1) / 2;
+  return spread(values, step - 1, pick).map((value, i, near) =>
+    pick(value, near[Math.max(0, i - step)]!, near[Math.min(near.length - 1, i + step)]!),
+  );
 }
 
 /** Follows the paper's and the ink's brightness along the line, so that glare and shadow drop out. */
@@ -29,8 +36,8 @@ function evenOut({ pixels, width, height }: Grey, { polarity, contrast }: Strip,
     lightest[i % width] = Math.max(lightest[i % width]!, pixels[i]!);
     darkest[i % width] = Math.min(darkest[i % width]!, pixels[i]!);
   }
-  const paper = spread(spread(lightest, TEXT_HEIGHT / 4, Math.max), TEXT_HEIGHT / 4, Math.min);
-  const ink = spread(darkest, TEXT_HEIGHT, Math.min);
+  const paper = spread(spread(lightest, REACH.paper, Math.max), REACH.paper, Math.min);
+  const ink = spread(darkest, REACH.ink, Math.min);
   const tones = new Uint8ClampedArray(256).map(
     (_, i) => 255 * Math.max(0, (i / 255 - CLIP) / (1 - 2 * CLIP)) ** gamma,
   );

@@ -83,7 +83,9 @@ export async function readLines(strips: Strip[], reader: StripReader): Promise<L
     attempt.strip.letters > 1 &&
     lengthOf(attempt.strip) < 12 &&
     legibility(attempt) < 0.4 * attempt.strip.letters;
-  for (const needsCheck of [mayBeValue, mayBeName, isIllegibleLabel])
+  const isProminent = ({ strip }: Attempt): boolean =>
+    heightOf(strip) > 1.2 * usualHeight && strip.letters > 1;
+  for (const needsCheck of [isProminent, mayBeValue, mayBeName, isIllegibleLabel])
     for (const attempt of attempts.filter(needsCheck)) await check(attempt, language, reader);
 
   for (const attempt of attempts) if (reader.spent() < 1) await readFirst(attempt, reader);

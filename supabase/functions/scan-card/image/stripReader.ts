@@ -11,7 +11,7 @@ import { redrawZeros } from './zeros.ts';
  * How much one scan may read, as the sum of its crops' widths in heights. CPU time follows this closely, and unlike
  * a clock it gives a photo the same result every time.
  */
-const BUDGET = 260;
+const BUDGET = 220;
 /** What each model costs, beside the English one. */
 const COSTS: Record<Language, number> = { eng: 1, deu: 1.2, fra: 0.6, spa: 1 };
 /** In photo pixels. In smaller print, blur closes the waist of an 8. */

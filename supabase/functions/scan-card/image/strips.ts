@@ -19,6 +19,8 @@ export type Strip = Box & {
 };
 
 const MIN_STRIP_HEIGHT = 8;
+/** In heights. A longer one is the finest of print, and would take a quarter of the reading budget. */
+const LONGEST_STRIP = 90;
 /** In heights. A shorter line's own slope is mostly noise. */
 const SLOPED_FROM = 3;
 /** Print is at least this share as strong as the photo's typical line. */
@@ -79,7 +81,9 @@ function stripsAt(marks: Mark[], angle: number): Strip[] {
     .map((chain) => stripOf(chain, angle))
     .filter((strip) => heightOf(strip) >= MIN_STRIP_HEIGHT && Math.abs(strip.slope) < 0.25)
     .filter(
-      (strip) => lengthOf(strip) > (strip.letters > 1 ? 0.9 : 1.5) && lengthOf(strip) < 8 * strip.letters,
+      (strip) =>
+        lengthOf(strip) > (strip.letters > 1 ? 0.9 : 1.5) &&
+        lengthOf(strip) < Math.min(LONGEST_STRIP, 8 * strip.letters),
     );
 }
 

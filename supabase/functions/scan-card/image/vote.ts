@@ -32,17 +32,17 @@ function supportFor(word: Word, reads: Word[][]): number[] {
   });
 }
 
-/** "Café" on a German card: only the outvoted French model has an é. */
+/**
+ * Each model knows only its own language's accents. The last read, in the card's language, says which accent a word
+ * has, and one sure read is enough to add one: on a German card, only the French model can spell "Café".
+ */
 function withAccents({ text }: Word, reads: Word[][]): string {
+  const bare = (word: string): string => word.normalize('NFD').replace(/\p{M}/gu, '');
   const accented = reads
     .flat()
-    .find(
-      (other) =>
-        other.confidence >= TRUSTED_FROM.majority &&
-        other.text !== text &&
-        other.text.normalize('NFD').replace(/\p{M}/gu, '') === text,
-    );
-  return accented && text.length > 2 ? accented.text : text;
+    .findLast((other) => bare(other.text) === bare(text) && other.text !== bare(text));
+  const isBelieved = accented && (text !== bare(text) || accented.confidence >= TRUSTED_FROM.majority);
+  return isBelieved && text.length > 2 ? accented.text : text;
 }
 
 export function vote(reads: Word[][]): Word[] {
