@@ -24,7 +24,7 @@ function requireFonts({ textFonts, codeFonts, brandFonts }: SampleSet): void {
 }
 
 main(async () => {
-  const [name = '', folder, count = '140'] = process.argv.slice(2);
+  const [name = '', folder, count = '105'] = process.argv.slice(2);
   const set = SETS[name];
   if (!set || !folder) throw new Error('Usage: generate.ts tuning|held-out FOLDER [COUNT]');
   requireFonts(set);

@@ -21,6 +21,8 @@ const SIGNS: Record<string, string[]> = {
   R$: ['BRL'],
   $: ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN', 'ARS', 'CLP', 'COP'],
   '€': ['EUR'],
+  // No card is worth only cents, so this is a misread €.
+  '¢': ['EUR'],
   EURO: ['EUR'],
   EUROS: ['EUR'],
   '£': ['GBP'],

@@ -1,5 +1,5 @@
 import { asDigits } from '../text.ts';
-import { spansIn, type Row, type Span } from './rows.ts';
+import { spansIn, textWithout, type Row, type Span } from './rows.ts';
 import { CARD_TITLE } from './vocabulary.ts';
 
 /** `isRepaired` says that letters in it were taken for the digits that they resemble. */
@@ -11,8 +11,8 @@ const SHORTEST = 3;
 // several blocks of four.
 const GROUP = [
   String.raw`[A-Za-z@]*\d[A-Za-z\d@]*`,
-  String.raw`[A-Z]+(?=-\w)`,
-  String.raw`(?<=\w-)[A-Z]+\b`,
+  String.raw`[A-Z]+(?= ?-\w)`,
+  String.raw`(?<=\w ?-|\w- )[A-Z]+\b`,
   String.raw`(?<=: )[A-Z]{8,}$`,
   String.raw`[A-Z]{4}(?= [A-Z\d]{4} [A-Z\d]{4}\b)`,
   String.raw`(?<=\b[A-Z\d]{4} )[A-Z]{4}(?= [A-Z\d]{4}\b)`,
@@ -47,9 +47,5 @@ export function codesIn(row: Row, taken: Span[]): PrintedCode[] {
   const others = [CARD_TITLE, /\bcard\b/g, INTERNATIONAL_PHONE_NUMBER].flatMap((pattern) =>
     spansIn(row, row.folded, pattern, () => ({})),
   );
-  const rest = [...taken, ...others].reduce(
-    (text, { start, end }) => text.slice(0, start).padEnd(end) + text.slice(end),
-    row.text,
-  );
-  return spansIn(row, rest, GROUPS, codeOf);
+  return spansIn(row, textWithout(row, [...taken, ...others]), GROUPS, codeOf);
 }

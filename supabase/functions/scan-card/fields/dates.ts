@@ -33,7 +33,7 @@ const PARTS: Record<string, string> = {
   MONTH: '(?<![a-z])([a-z]{3,10})',
   YEAR: String.raw`(20\d\d|\d\d)`,
   MARK: ' ?[-/.,] ?',
-  GAP: "(?:[-/.,' ]{0,4}| del? | of )",
+  GAP: "(?:[-/.,'_ ]{0,4}| del? | of )",
 };
 
 const pattern = (source: string): RegExp =>
@@ -65,7 +65,12 @@ const FORMS: [RegExp, (a: string, b: string, c: string) => Meanings][] = [
 
 /** Also returns what is shaped like a date but means none, so that it is not taken for anything else. */
 export function datesIn(row: Row): PrintedDate[] {
-  const text = fold(row.text.replace(/(?<=[\d/])[Oo@Il](?![a-zA-Z])|(?<![a-zA-Z])[Oo@Il](?=\d)/g, asDigits));
+  const text = fold(
+    `${row.text} ${row.runsOn}`.replace(
+      /(?<=[\d/])[Oo@Il](?![a-zA-Z])|(?<![a-zA-Z])[Oo@Il](?=\d)/g,
+      asDigits,
+    ),
+  );
   const isOtherWord = (part: string): boolean => /^[a-z]/.test(part) && monthOf(part) === 0;
   return withoutOverlaps(
     FORMS.flatMap(([form, read]) =>

@@ -162,6 +162,7 @@ test.each([
   ['Válida hasta 03/04/2030', US, '2030-04-03'],
   ['Valid 01/15/2027 - 01/15/2029', US, '2029-01-15'],
   ['Validité : du 15/01/2027 au 15/01/2029', US, '2029-01-15'],
+  ['Be sure to spend it before 9 Aug\n2030. Enjoy!', US, '2030-08-09'],
   ['Expires 11/30/2025', US, doubtful('2025-11-30')],
   ['11/30/2029', US, doubtful('2029-11-30')],
   ['11/30/2026', US, undefined],

@@ -12,7 +12,12 @@ const KNOWN = Object.entries(LABELS).flatMap(([kind, phrases]) =>
 );
 
 /** Labels are small and often misread, but a short one must be exact or ordinary words would match it. */
-const slipsAllowed = (length: number): number => (length >= 9 ? 2 : length >= 6 ? 1 : 0);
+function slipsAllowed(label: string, read: string): number {
+  // Two letters more or less is another word: "voucher" is not "voucher no".
+  if (label.length < 6 || Math.abs(label.length - read.length) > 1) return 0;
+  if (label[0] !== read[0]) return Number(label.at(-1) === read.at(-1));
+  return label.length >= 9 ? 2 : 1;
+}
 
 /** Longer labels win, so that "order number" is not taken for "number". Spaces are ignored, as they get lost. */
 export function labelsIn(row: Row): Label[] {
@@ -23,9 +28,8 @@ export function labelsIn(row: Row): Label[] {
       letters +=
         SPELLINGS.find(([, variants]) => variants.test(token))?.[0] ?? token.replace(/number$/, 'no');
       return KNOWN.flatMap((known) => {
-        const allowed = slipsAllowed(known.letters.length);
-        if (Math.abs(known.letters.length - letters.length) > allowed) return [];
-        if (known.letters[0] !== letters[0] && known.letters.slice(-2) !== letters.slice(-2)) return [];
+        const allowed = slipsAllowed(known.letters, letters);
+        if (allowed === 0 && known.letters !== letters) return [];
         const slips = editDistance(letters, known.letters);
         if (slips > allowed) return [];
         return {

@@ -33,9 +33,10 @@ function partLike(code: string, barcode = ''): { part: string; slips: number } |
 function isRisky({ code, text, isRepaired, row, start, end }: Code): boolean {
   const isCutShort =
     /^[^\s.,;)]\S*\w|^[.,]\d/.test(row.text.slice(end)) || /\d[^\s:#]$|[&"?]$/.test(row.text.slice(0, start));
+  const wraps = end >= row.text.length - 1 && /^[A-Z\d]{3}/.test(row.runsOn);
   // Letters and digits that look alike can be confused in every read.
   const hasLookalikes = /[A-Z]/.test(code) && /[O0I1S5Z]/.test(code);
-  return isRepaired || isCutShort || hasLookalikes || /[a-z@]/.test(text);
+  return isRepaired || isCutShort || wraps || hasLookalikes || /[a-z@]/.test(text);
 }
 
 const hasUsualLength = ({ code }: Code): boolean =>
@@ -48,9 +49,9 @@ function numberScore(value: Code, barcode?: Barcode): number {
   if (kind === 'number') return 4 + usual + vouched;
   if (kind === 'code') return value.code.length >= SHORTEST_NUMBER ? 0.5 + 3 * usual + vouched : 0;
   if (kind) return vouched / 4;
-  // A heading such as "STUDIO 54 CYCLES" is no code, but groups of one length are.
-  const isCodeLike = !/\b[A-Z]{5,}\b/.test(value.text) || value.code.includes('-');
-  return vouched + (isCodeLike && !isProse(value.row) ? usual : 0);
+  // In a sentence, only a colon shows that a number is more than a phone line.
+  const standsOut = !isProse(value.row) || value.row.text.endsWith(': ', value.start);
+  return vouched + (standsOut ? usual : 0);
 }
 
 function numberFrom(best: Code, isContested: boolean, barcode?: Barcode): Found<string> {

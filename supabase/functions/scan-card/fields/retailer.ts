@@ -4,7 +4,7 @@ import { heightOf, sharedWidth } from '../box.ts';
 import { ranked, ratio } from '../numbers.ts';
 import { found, type Found } from './found.ts';
 import type { Label } from './labels.ts';
-import { isProse, overlaps, spansIn, usualHeightOf, type Row, type Span } from './rows.ts';
+import { isProse, overlaps, spansIn, textWithout, usualHeightOf, type Row, type Span } from './rows.ts';
 import { editDistance, fold, squeeze } from '../text.ts';
 import type { Value } from './values.ts';
 import { BEFORE_A_NAME, CARD_TITLE, NOT_IN_A_NAME, SMALL_WORDS } from './vocabulary.ts';
@@ -20,6 +20,8 @@ const REPEAT_BONUS = 1;
 /** Below the first score a name is not offered, and below the second it is doubtful. */
 const SCORES = { least: 1.1, sure: 1.9, close: 0.3 };
 
+/** Addresses, labelled lines and greetings. */
+const NOT_A_HEADING = /\w@|:|\w\.[a-z]{2}|[!?,]$|^\d+,? .*\b(street|road|avenue|rue)\b/;
 const WORDS = /[\p{L}\d](?:[\p{L}\d&'.+-]| (?=[\p{L}\d&+]))*/gu;
 const CAPITALISED = String.raw`\p{Lu}[\p{L}'&-]+`;
 const PROPER_NAME = new RegExp(String.raw`${CAPITALISED}(?: (?:& |\d+ |de |d')?${CAPITALISED})*`, 'gu');
@@ -52,10 +54,16 @@ function headings(rows: Row[], values: Value[], labels: Label[]): Span[] {
         ? [value]
         : [],
   );
+  // A lone character before or after a name is a logo or an ornament.
+  const ornaments = rows
+    .flatMap((row) => spansIn(row, row.text, /^\S(?= )|(?<= )\S$/g, () => ({})))
+    .filter(({ confidence }) => confidence < DOUBTFUL_BELOW);
   return rows
-    .filter((row) => !isProse(row) && !/[@:]|\.[a-z]{2}|[!?,]$/.test(row.text))
-    .flatMap((row) => spansIn(row, withoutTitle(row.text), WORDS, () => ({})))
-    .filter((span) => isNameLike(span) && !fields.some((field) => overlaps(field, span)))
+    .filter((row) => !isProse(row) && !NOT_A_HEADING.test(row.folded))
+    .flatMap((row) =>
+      spansIn(row, withoutTitle(textWithout(row, [...fields, ...ornaments])), WORDS, () => ({})),
+    )
+    .filter(isNameLike)
     .filter(
       (span) => !labels.some((label) => overlaps(label, span) && label.text.length > 0.6 * span.text.length),
     );
@@ -86,7 +94,7 @@ function namesIn(rows: Row[], values: Value[], labels: Label[]): Name[] {
   });
   const wrapsTo = (first: Span, next: Span): boolean =>
     next.top > first.top &&
-    next.top - first.bottom < 0.8 * heightOf(first) &&
+    next.top - first.bottom < heightOf(first) &&
     sharedWidth(first, next) > 0 &&
     ratio(heightOf(first), heightOf(next)) < 1.35 &&
     heightOf(next) > 1.2 * usualHeight;
@@ -127,7 +135,7 @@ export function findRetailer(
   const names = namesIn(rows, values, labels).map((name) => {
     const legible = Math.min(1, name.confidence / DOUBTFUL_BELOW);
     // A short, badly read word is usually a piece of a drawing.
-    const believable = Math.max(legible ** 2, Math.min(1, squeeze(name.text).length / 9));
+    const believable = Math.max(legible ** 2, Math.min(1, squeeze(name.text).length / 9, 0.5 + 2 * legible));
     const shape = /^\p{Ll}/u.test(name.text) || name.text.length < 3 ? 0.6 : 1;
     return {
       ...name,

@@ -1,12 +1,13 @@
 // The lines as text to search, in which every match still knows its place and how well it was read.
-import { around, heightOf, sharedHeight, type Box } from '../box.ts';
+import { around, heightOf, middleOf, sharedHeight, sharedWidth, type Box } from '../box.ts';
 import { quantile, ranked, ratio } from '../numbers.ts';
 import type { Line, Word } from '../reading.ts';
 import { fold } from '../text.ts';
 
 type Range = { start: number; end: number };
 
-export type Row = Box & { text: string; folded: string; words: (Word & Range)[] };
+/** `runsOn` is the next line of its paragraph, if it is part of one. */
+export type Row = Box & { text: string; folded: string; runsOn: string; words: (Word & Range)[] };
 
 export type Span = Box & Range & { row: Row; text: string; confidence: number };
 
@@ -35,7 +36,7 @@ function rowOf(line: Line): Row {
     return { ...word, start, end: text.length };
   });
 
-  return { ...line, text, folded: fold(text), words };
+  return { ...line, text, folded: fold(text), runsOn: '', words };
 }
 
 /** From the top down. */
@@ -46,7 +47,13 @@ export function rowsOf(lines: Line[]): Row[] {
     if (first) Object.assign(first, around([first, line]), { words: [...first.words, ...line.words] });
     else joined.push({ ...line });
   }
-  return ranked(joined, ({ top }) => -top).map(rowOf);
+  const rows = ranked(joined, ({ top }) => -top).map(rowOf);
+  for (const row of rows.filter(isProse)) {
+    const isNext = (next: Row): boolean =>
+      next.top > middleOf(row) && next.top - row.bottom < heightOf(row) && sharedWidth(row, next) > 0;
+    row.runsOn = rows.find(isNext)?.text ?? '';
+  }
+  return rows;
 }
 
 export function usualHeightOf(rows: Row[]): number {
@@ -72,6 +79,13 @@ export function overlaps(a: Span, b: Span): boolean {
   return a.row === b.row && a.start < b.end && b.start < a.end;
 }
 
+/** The row's text with spaces in place of those spans that lie in it. */
+export function textWithout(row: Row, spans: Span[]): string {
+  return spans
+    .filter((span) => span.row === row)
+    .reduce((text, { start, end }) => text.slice(0, start).padEnd(end) + text.slice(end), row.text);
+}
+
 /** Where spans overlap, the earlier in the list stays. */
 export function withoutOverlaps<T extends Span>(spans: T[]): T[] {
   const kept: T[] = [];
@@ -79,7 +93,10 @@ export function withoutOverlaps<T extends Span>(spans: T[]): T[] {
   return kept;
 }
 
-/** Every match of a global pattern that `read` can make sense of. `text` is the row's, in any spelling of its length. */
+/**
+ * Every match of a global pattern that begins in the row and that `read` can make sense of. `text` is the row's
+ * own, folded or with parts blanked out.
+ */
 export function spansIn<T>(
   row: Row,
   text: string,
@@ -88,7 +105,9 @@ export function spansIn<T>(
 ): (Span & T)[] {
   return [...text.matchAll(pattern)].flatMap((match) => {
     const meaning = read(Array.from(match, (group) => group ?? ''));
-    return meaning ? [{ ...spanOf(row, match.index, match.index + match[0].length), ...meaning }] : [];
+    return meaning && match.index < row.text.length
+      ? [{ ...spanOf(row, match.index, match.index + match[0].length), ...meaning }]
+      : [];
   });
 }
 

@@ -17,6 +17,8 @@ export const SHORTEST_NUMBER = 6;
 
 /** In line heights, between a label and a value above or below it. */
 const MAX_STACK_GAP = 2.5;
+/** A centred heading can miss a short value in its column by this much. */
+const MAX_STACK_SHIFT = 3;
 
 /** What follows the first date of "valid 01/15/2027 to 01/15/2029". */
 const RANGE_GOES_ON = /^ ?(-|to|au|al) ?(\d|[a-z]+ \d\d?, )/;
@@ -56,7 +58,7 @@ function distance(label: Label, value: Value): number {
 
   const isBelow = middleOf(value) > middleOf(label);
   const gap = Math.max(0, isBelow ? value.top - label.bottom : label.top - value.bottom) / height;
-  if (gap > MAX_STACK_GAP || sharedWidth(label.row, value.row) <= 0) return Infinity;
+  if (gap > MAX_STACK_GAP || sharedWidth(label.row, value.row) < -MAX_STACK_SHIFT * height) return Infinity;
   const wraps = isBelow && between <= 1 && gap < 1.2;
   if (isProse(label.row) || isProse(value.row)) return wraps ? 1 + gap : Infinity;
   const offset =
@@ -66,7 +68,7 @@ function distance(label: Label, value: Value): number {
       Math.abs(centreOf(label) - centreOf(value)),
     ) / height;
   if (sharedWidth(label, value) <= 0 && between > 2) return Infinity;
-  return (isBelow ? 0.5 : 0.8) + gap + Math.min(1, 0.1 * offset);
+  return (isBelow ? 0.5 : 0.8) + gap + Math.min(1, 0.1 * offset) + Number(sharedWidth(label, value) <= 0);
 }
 
 /** A bare "code", "number" or "date" yields to a label that says which. */
@@ -75,7 +77,7 @@ const vagueness = ({ kind }: Label): number => (kind === 'code' ? 0.7 : kind ===
 export function valuesIn(rows: Row[], labels: Label[]): Value[] {
   const values = rows.flatMap((row): Value[] => {
     const shaped = withoutOverlaps([...datesIn(row), ...amountsIn(row)]);
-    return [...shaped, ...codesIn(row, [...shaped, ...labels.filter((label) => label.row === row)])];
+    return [...shaped, ...codesIn(row, [...shaped, ...labels])];
   });
 
   // The closest pairs are made first, and each label is used once.

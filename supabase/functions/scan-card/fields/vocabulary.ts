@@ -24,7 +24,7 @@ export const LABELS = {
   expiry: phrases(
     'exp, exp date, expire, expires, expiry, expiry date, expiration, expiration date, valid thru, valid through',
     'valid until, valid till, valid to, good thru, good through, use by, use it by, used by, redeem by, redeemed by',
-    'valid, thru, spend by, spend it by, redeem it by, until, before, end date, ends',
+    'valid, thru, through, spend by, spend it by, redeem it by, until, before, end date, ends',
     'gültig bis, einzulösen bis, einlösbar bis, bis, ablaufdatum, verfallsdatum, verfällt, gültigkeit, läuft ab',
     "valable jusqu'au, jusqu'au, jusqu'à, date limite, date d'expiration, validité, avant le, échéance",
     'válida hasta, hasta, caducidad, fecha de caducidad, caduca, vence, vencimiento, fecha de vencimiento, validez',

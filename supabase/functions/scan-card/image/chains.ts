@@ -6,13 +6,13 @@ import type { Mark } from './marks.ts';
 /** `specks` are its punctuation and accents. */
 export type Chain = { letters: Mark[]; specks: Mark[] };
 
-/** `end` is the box of the last few letters, and `reach` how far right its ink goes. */
-type Growing = Chain & { end: Box; reach: number };
+/** `end` is the box of the last few letters, `height` that of the tallest of them, and `reach` where its ink stops. */
+type Growing = Chain & { end: Box; height: number; reach: number };
 
 /** In pixels. Nothing lower can be read. */
 const MIN_LETTER_HEIGHT = 6;
 /** In letter heights: a little more than a typewriter's space. */
-const MAX_GAP = 1.45;
+const MAX_GAP = 1.5;
 /** A slash beside a small letter. */
 const MAX_HEIGHT_RATIO = 2.1;
 const MAX_CONTRAST_RATIO = 2.2;
@@ -22,21 +22,29 @@ function isAlike({ letters }: Chain, mark: Mark, contrastRatio: number): boolean
   return last.polarity === mark.polarity && ratio(last.contrast, mark.contrast) < contrastRatio;
 }
 
+/** A value beside its small label is a line of its own, since the label may be two lines: VALID over THRU. */
+function startsLargerPrint({ letters, reach }: Growing, mark: Mark): boolean {
+  const height = Math.max(...letters.slice(-8).map(heightOf));
+  return letters.length > 1 && heightOf(mark) > 1.55 * height && mark.left - reach > 0.5 * height;
+}
+
 function takesLetter(chain: Growing, mark: Mark): boolean {
-  const [height, own] = [heightOf(chain.end), heightOf(mark)];
-  // Old-style figures hang half below their neighbours.
-  const overlap = mark.left - chain.reach < 0.3 * height ? 0.45 : 0.6;
+  const [{ height }, own] = [chain, heightOf(mark)];
+  // Within a word more is allowed: old-style figures hang half below their neighbours, and tight type lowers contrast.
+  const isInWord = mark.left - chain.reach < 0.3 * height;
   return (
-    sharedHeight(chain.end, mark) > overlap * Math.min(height, own) &&
+    sharedHeight(chain.end, mark) > (isInWord ? 0.45 : 0.6) * Math.min(height, own) &&
     ratio(height, own) < MAX_HEIGHT_RATIO &&
-    isAlike(chain, mark, MAX_CONTRAST_RATIO)
+    !startsLargerPrint(chain, mark) &&
+    isAlike(chain, mark, (isInWord ? 2 : 1) * MAX_CONTRAST_RATIO)
   );
 }
 
 function takesSpeck(chain: Growing, mark: Mark): boolean {
-  const height = heightOf(chain.end);
+  const { height } = chain;
   return (
     Math.abs(middleOf(mark) - middleOf(chain.end)) < 0.75 * height &&
+    mark.left - chain.end.right < MAX_GAP * height &&
     heightOf(mark) < 0.65 * height &&
     widthOf(mark) < 1.2 * height &&
     // Blur fades a dot more than a letter.
@@ -61,19 +69,20 @@ function fitOf({ end, reach, letters }: Growing, mark: Mark): number {
   );
 }
 
-export function chainsOf(marks: Mark[]): Chain[] {
+function grow(marks: Mark[]): Chain[] {
   const chains: Growing[] = [];
-  const strays: Mark[] = [];
   let open: Growing[] = [];
   for (const mark of ranked(marks, ({ left }) => -left)) {
-    open = open.filter(({ end, reach }) => mark.left - reach < MAX_GAP * heightOf(end));
+    open = open.filter(({ height, reach }) => mark.left - reach < MAX_GAP * height);
     const [chain] = ranked(
       open.filter((one) => takesLetter(one, mark)),
       (one) => fitOf(one, mark),
     );
     if (chain) {
       chain.letters.push(mark);
-      chain.end = around(chain.letters.slice(-4));
+      const last = chain.letters.slice(-4);
+      chain.end = around(last);
+      chain.height = Math.max(...last.map(heightOf));
       chain.reach = Math.max(chain.reach, mark.right);
       continue;
     }
@@ -81,18 +90,27 @@ export function chainsOf(marks: Mark[]): Chain[] {
     if (host) {
       host.specks.push(mark);
       host.reach = Math.max(host.reach, mark.right);
-    } else if (heightOf(mark) >= MIN_LETTER_HEIGHT) {
-      const started = { letters: [mark], specks: [], end: mark, reach: mark.right };
+    }
+    if (heightOf(mark) >= MIN_LETTER_HEIGHT) {
+      const started = { letters: [mark], specks: [], end: mark, height: heightOf(mark), reach: mark.right };
       chains.push(started);
       open.push(started);
-    } else strays.push(mark);
+    }
   }
-  // An accent on a first capital comes before there is a chain to take it.
-  const lone = [
-    ...strays,
-    ...chains.filter(({ letters }) => letters.length <= 2).flatMap(({ letters }) => letters),
-  ];
-  for (const { letters, specks } of chains)
-    if (letters.length > 2) specks.push(...lone.filter((mark) => isAccentOn(letters[0]!, mark)));
   return chains;
+}
+
+export function chainsOf(marks: Mark[]): Chain[] {
+  const chains = grow(marks);
+  const inWords = new Set(chains.flatMap(({ letters }) => (letters.length > 2 ? letters : [])));
+  const loose = marks.filter((mark) => !inWords.has(mark));
+  return chains.map(({ letters, specks }) => ({
+    letters,
+    specks: [
+      // What looked like punctuation beside large print or a barcode may have turned out to be small print.
+      ...specks.filter((mark) => !inWords.has(mark)),
+      // An accent on a first capital comes before there is a chain to take it.
+      ...(letters.length > 2 ? loose.filter((mark) => isAccentOn(letters[0]!, mark)) : []),
+    ],
+  }));
 }

@@ -1,5 +1,6 @@
 // Cuts a strip out of the photo as the recogniser likes it: level, black on white, with nothing around it.
 import { centreOf, heightOf, widthOf } from '../box.ts';
+import type { Run } from './blobs.ts';
 import { resampled, rotated, type Grey } from './grey.ts';
 import type { Strip } from './strips.ts';
 
@@ -11,6 +12,9 @@ export type Crop = { image: Grey; placeOf(column: number): number };
 
 const TEXT_HEIGHT = 40;
 const SIDE_MARGIN = 14;
+export const INK_BELOW = 140;
+/** A rule is thin, and so paler than the letters on it. */
+const RULE = { below: 200, longerThan: 4 * TEXT_HEIGHT };
 /** Photo pixels taken around the strip, for the soft edges of its letters. */
 const BLEED = 1.5;
 /** The share of the range at each end that becomes pure paper or pure ink, which removes grain. */
@@ -48,6 +52,24 @@ function evenOut({ pixels, width, height }: Grey, { polarity, contrast }: Strip,
   }
 }
 
+export function darkRuns({ pixels, width, height }: Grey, below = INK_BELOW): Run[] {
+  const runs: Run[] = [];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const left = x;
+      while (x < width && pixels[y * width + x]! < below) x++;
+      if (x > left) runs.push({ y, left, right: x });
+    }
+  }
+  return runs;
+}
+
+/** An underline joins the letters, and Tesseract then finds no text at all. */
+function eraseRules(text: Grey): void {
+  for (const { y, left, right } of darkRuns(text, RULE.below))
+    if (right - left > RULE.longerThan) text.pixels.fill(255, y * text.width + left, y * text.width + right);
+}
+
 function framed(text: Grey, margin: number): Grey {
   const [width, height] = [text.width + 2 * SIDE_MARGIN, text.height + 2 * margin];
   const pixels = new Uint8Array(width * height).fill(255);
@@ -74,5 +96,6 @@ export function cropOf(photo: Grey, strip: Strip, { stretch, margin, gamma }: Lo
       ),
   );
   evenOut(text, strip, gamma);
+  eraseRules(text);
   return { image: framed(text, margin), placeOf: (column) => along(column - SIDE_MARGIN) };
 }

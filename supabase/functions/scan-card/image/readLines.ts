@@ -5,8 +5,11 @@ import { median, ranked, sum } from '../numbers.ts';
 import type { Line, Word } from '../reading.ts';
 import type { Look } from './crop.ts';
 import type { StripReader } from './stripReader.ts';
-import { lengthOf, upsideDown, type Strip } from './strips.ts';
+import { lengthOf, partOf, upsideDown, type Strip } from './strips.ts';
 import { agree, vote } from './vote.ts';
+
+/** The photo's strips, as they lie or after a further turn. */
+type StripFinder = (turn: number) => Strip[];
 
 type Attempt = { strip: Strip; reads: Word[][] };
 
@@ -24,6 +27,11 @@ const LONGEST_FIELD = 30;
 const FIRST_READS = 0.6;
 /** A lead of this many well-read letters settles which way is up. */
 const CLEAR_LEAD = 7;
+const SENTENCE_WORDS = 5;
+/** Pixels between a part of a line and the next word, so that none of that word is cut out with it. */
+const CLEARANCE = 3;
+
+const showsFigures = (strip: Strip): boolean => strip.tallRun >= 4;
 
 const firstText = ({ reads: [words = []] }: Attempt): string => words.map(({ text }) => text).join(' ');
 
@@ -46,36 +54,60 @@ async function readFirst({ strip, reads }: Attempt, reader: StripReader): Promis
   if (reads.length === 0) reads.push(await reader.read(strip, FIRST_MODEL, PLAIN));
 }
 
-async function rightWayUp(strips: Strip[], reader: StripReader): Promise<Attempt[]> {
-  const pairs = ranked(strips, (strip) => promiseOf(strip, 12)).map((strip): [Attempt, Attempt] => [
-    { strip, reads: [] },
-    { strip: upsideDown(strip), reads: [] },
-  ]);
+async function rightWayUp(stripsAfter: StripFinder, reader: StripReader): Promise<Attempt[]> {
+  const attemptAt = (strip: Strip): Attempt => ({ strip, reads: [] });
+  const attempts = ranked(stripsAfter(0), (strip) => promiseOf(strip, 12)).map(attemptAt);
   let lead = 0;
-  for (const [asFound, turned] of pairs) {
+  for (const asFound of attempts) {
+    const turned = attemptAt(upsideDown(asFound.strip));
     await readFirst(asFound, reader);
     await readFirst(turned, reader);
     lead += legibility(asFound) - legibility(turned);
     if (Math.abs(lead) > CLEAR_LEAD || reader.spent() > FIRST_READS / 2) break;
   }
-  return pairs.map(([asFound, turned]) => (lead >= 0 ? asFound : turned));
+  return lead >= 0 ? attempts : stripsAfter(Math.PI).map(attemptAt);
 }
 
 /** Another model reads the line. If the two differ, the card's own language has the casting vote. */
 async function check({ strip, reads }: Attempt, language: Language, reader: StripReader): Promise<void> {
-  if (reads.length !== 1 || reader.spent() >= 1) return;
-  reads.push(await reader.read(strip, language === FIRST_MODEL ? 'eng' : language, NARROW));
-  if (!agree(reads) && reader.spent() < 1) reads.push(await reader.read(strip, language, WIDE));
+  const [words] = reads;
+  if (!words || reads.length > 1 || reader.spent() >= 1) return;
+
+  // Of a sentence, only the stretch around its figures is worth a second read.
+  const figures = words.flatMap(({ text }, i) => (/[\d$£€]|[A-Z]{4}/.test(text) ? [i] : []));
+  const isSentence = words.length > SENTENCE_WORDS && figures.length > 0;
+  const before = isSentence ? words.slice(0, Math.max(0, figures[0]! - 1)) : [];
+  const after = isSentence ? words.slice(figures.at(-1)! + 2) : [];
+  const part = partOf(
+    strip,
+    (before.at(-1)?.right ?? strip.left - CLEARANCE) + CLEARANCE,
+    (after[0]?.left ?? strip.right + CLEARANCE) - CLEARANCE,
+  );
+  if (lengthOf(part) < 0.5) return;
+  const reread = async (model: Language, look: Look): Promise<Word[]> => [
+    ...before,
+    ...(await reader.read(part, model, look)),
+    ...after,
+  ];
+
+  reads.push(await reread(language === FIRST_MODEL ? 'eng' : language, NARROW));
+  if (!agree(reads) && reader.spent() < 1) reads.push(await reread(language, WIDE));
 }
 
-export async function readLines(strips: Strip[], reader: StripReader): Promise<Line[]> {
-  const attempts = ranked(await rightWayUp(strips, reader), ({ strip }) => promiseOf(strip, 3));
+export async function readLines(stripsAfter: StripFinder, reader: StripReader): Promise<Line[]> {
+  const attempts = ranked(
+    await rightWayUp(stripsAfter, reader),
+    ({ strip }) => promiseOf(strip, 3) * (1 + Math.min(strip.tallRun, 12) / 4),
+  );
   for (const attempt of attempts)
-    if (lengthOf(attempt.strip) <= LONGEST_FIELD && reader.spent() < FIRST_READS)
+    if (
+      (lengthOf(attempt.strip) <= LONGEST_FIELD || showsFigures(attempt.strip)) &&
+      reader.spent() < FIRST_READS
+    )
       await readFirst(attempt, reader);
 
   const language = languageOf(attempts.map(firstText).join(' '));
-  const usualHeight = median(strips.map(heightOf));
+  const usualHeight = median(attempts.map(({ strip }) => heightOf(strip)));
   const mayBeValue = (attempt: Attempt): boolean => /\d.?\d|[$£€]|[A-Z]\d/.test(firstText(attempt));
   const mayBeName = (attempt: Attempt): boolean =>
     heightOf(attempt.strip) >= usualHeight && /\p{L}{3}/u.test(firstText(attempt));

@@ -1,6 +1,6 @@
 // Finds where the photo's lines of text lie, without reading them.
 import { around, centreOf, heightOf, sharedHeight, sharedWidth, widthOf, type Box } from '../box.ts';
-import { median, ranked } from '../numbers.ts';
+import { median, quantile, ranked, sum } from '../numbers.ts';
 import { chainsOf, type Chain } from './chains.ts';
 import { textDirection } from './direction.ts';
 import { lettersAt } from './letters.ts';
@@ -16,6 +16,8 @@ export type Strip = Box & {
   polarity: Polarity;
   contrast: number;
   letters: number;
+  /** The most digits or capitals that stand side by side in it. */
+  tallRun: number;
 };
 
 const MIN_STRIP_HEIGHT = 8;
@@ -42,6 +44,12 @@ function slopeOf(letters: Mark[]): number {
   );
 }
 
+function tallRunIn(letters: Mark[]): number {
+  const tall = 0.85 * quantile(letters.map(heightOf), 0.85);
+  let run = 0;
+  return Math.max(...letters.map((letter) => (run = heightOf(letter) > tall ? run + 1 : 0)));
+}
+
 function stripOf({ letters, specks }: Chain, angle: number): Strip {
   const slope = slopeOf(letters);
   const marks = [...letters, ...specks];
@@ -57,6 +65,7 @@ function stripOf({ letters, specks }: Chain, angle: number): Strip {
     polarity: letters[0]!.polarity,
     contrast: median(letters.map(({ contrast }) => contrast)),
     letters: letters.length,
+    tallRun: tallRunIn(letters),
   };
 }
 
@@ -68,8 +77,18 @@ function isBarcode({ letters }: Chain): boolean {
   );
 }
 
+/** Long and unbroken, as an edge or a stripe is. So is underlined text, but that is about half ink. */
+function isRule({ letters }: Chain): boolean {
+  const box = around(letters);
+  const fill = sum(letters.map(({ area }) => area)) / (widthOf(box) * heightOf(box));
+  return (
+    lengthOf(box) > 8 * letters.length && (lengthOf(box) > 25 * letters.length || fill < 0.25 || fill > 0.6)
+  );
+}
+
 function isInside(strip: Strip, other: Strip): boolean {
   return (
+    heightOf(other) > 0.8 * heightOf(strip) &&
     sharedWidth(strip, other) > 0.7 * widthOf(strip) &&
     sharedHeight(strip, other) > 0.6 * Math.min(heightOf(strip), heightOf(other))
   );
@@ -77,33 +96,38 @@ function isInside(strip: Strip, other: Strip): boolean {
 
 function stripsAt(marks: Mark[], angle: number): Strip[] {
   return chainsOf(lettersAt(marks, angle))
-    .filter((chain) => !isBarcode(chain))
+    .filter((chain) => !isBarcode(chain) && !isRule(chain))
     .map((chain) => stripOf(chain, angle))
     .filter((strip) => heightOf(strip) >= MIN_STRIP_HEIGHT && Math.abs(strip.slope) < 0.25)
-    .filter(
-      (strip) =>
-        lengthOf(strip) > (strip.letters > 1 ? 0.9 : 1.5) &&
-        lengthOf(strip) < Math.min(LONGEST_STRIP, 8 * strip.letters),
-    );
+    .filter((strip) => lengthOf(strip) > (strip.letters > 1 ? 0.9 : 1.5) && lengthOf(strip) < LONGEST_STRIP);
 }
 
-/** The lines of text and the angle at which they run. They may all be upside down. */
-export function findStrips(marks: Mark[]): { strips: Strip[]; angle: number } {
+const weightOf = ({ letters, contrast }: Strip): number => letters * contrast;
+
+function clearest(strips: Strip[]): Strip[] {
+  return ranked(strips, weightOf)
+    .filter(({ letters }) => letters >= 6)
+    .slice(0, 10);
+}
+
+/** The angle at which the text runs, give or take half a turn. */
+export function textAngle(marks: Mark[]): number {
   const rough = textDirection(marks);
-  const long = ranked(
-    stripsAt(marks, rough).filter(({ letters }) => letters >= 6),
-    ({ letters, contrast }) => letters * contrast,
-  ).slice(0, 10);
-  const angle = rough + Math.atan(median(long.map(({ slope }) => slope)));
-  const faintest = MIN_RELATIVE_CONTRAST * median(long.map(({ contrast }) => contrast));
-  const strips = stripsAt(marks, angle).filter(({ contrast }) => contrast > faintest);
-  const weightOf = ({ letters, contrast }: Strip): number => letters * contrast;
-  return {
-    angle,
-    strips: strips.filter(
-      (strip) => !strips.some((other) => weightOf(other) > weightOf(strip) && isInside(strip, other)),
-    ),
-  };
+  return rough + Math.atan(median(clearest(stripsAt(marks, rough)).map(({ slope }) => slope)));
+}
+
+export function findStrips(marks: Mark[], angle: number): Strip[] {
+  const all = stripsAt(marks, angle);
+  const faintest = MIN_RELATIVE_CONTRAST * median(clearest(all).map(({ contrast }) => contrast));
+  const strips = all.filter(({ contrast }) => contrast > faintest);
+  return strips.filter(
+    (strip) => !strips.some((other) => weightOf(other) > weightOf(strip) && isInside(strip, other)),
+  );
+}
+
+export function partOf(strip: Strip, left: number, right: number): Strip {
+  const drop = strip.slope * ((left + right) / 2 - centreOf(strip));
+  return { ...strip, left, right, top: strip.top + drop, bottom: strip.bottom + drop };
 }
 
 export function upsideDown(strip: Strip): Strip {

@@ -3,24 +3,12 @@
 import { centreOf, heightOf, middleOf, widthOf } from '../box.ts';
 import { quantile } from '../numbers.ts';
 import { blobsOf, type Blob, type Run } from './blobs.ts';
+import { darkRuns, INK_BELOW } from './crop.ts';
 import type { Grey } from './grey.ts';
 
-const INK_BELOW = 140;
 /** As a share of the height. The waist of an 8 and the mouth of a 6 cut deeper. */
 const MAX_DENT = 0.035;
 const MAX_WAIST = 0.015;
-
-function darkRuns({ pixels, width, height }: Grey): Run[] {
-  const runs: Run[] = [];
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const left = x;
-      while (x < width && pixels[y * width + x]! < INK_BELOW) x++;
-      if (x > left) runs.push({ y, left, right: x });
-    }
-  }
-  return runs;
-}
 
 /** For each of the four sides, how far in from the box the ink begins. */
 function outlinesOf(blob: Blob): number[][] {
