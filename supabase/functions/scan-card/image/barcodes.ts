@@ -5,6 +5,8 @@ import { resampled, rotated, toImageData, type Grey, type Point } from './grey.t
 
 export type PlacedBarcode = Barcode & { corners: Point[] };
 
+type Search = Parameters<Engines['readBarcodes']>[1];
+
 const DRAWN_AS: Record<string, ScanBarcodeFormat> = {
   Code128: 'CODE128',
   QRCode: 'QR',
@@ -14,20 +16,15 @@ const DRAWN_AS: Record<string, ScanBarcodeFormat> = {
   UPCA: 'EAN13',
 };
 
-async function barcodesIn(image: Grey, engines: Engines): Promise<PlacedBarcode[]> {
+// Data Matrix is left out: the app cannot draw it, and in a grainy photo the search for it is costly.
+const FIRST_TRY: Search = {
+  formats: ['Code128', 'QRCode', 'PDF417', 'EAN13', 'UPCA', 'Code39', 'ITF', 'Codabar', 'Aztec'],
+};
+const SECOND_TRY: Search = { formats: ['Code128', 'QRCode', 'PDF417', 'EAN13', 'UPCA'], tryInvert: false };
+
+async function barcodesIn(image: Grey, search: Search, engines: Engines): Promise<PlacedBarcode[]> {
   const found = await engines.readBarcodes(toImageData(image), {
-    formats: [
-      'Code128',
-      'QRCode',
-      'PDF417',
-      'EAN13',
-      'UPCA',
-      'Code39',
-      'ITF',
-      'Codabar',
-      'Aztec',
-      'DataMatrix',
-    ],
+    ...search,
     // The characters that a till would get, without the brackets that zxing adds to GS1 codes for people.
     textMode: 'Plain',
     maxNumberOfSymbols: 3,
@@ -58,7 +55,7 @@ export async function findBarcodes(
   textAngle: number,
   engines: Engines,
 ): Promise<PlacedBarcode[]> {
-  const found = await barcodesIn(image, engines);
+  const found = await barcodesIn(image, FIRST_TRY, engines);
   if (found.length > 0) return found;
 
   const { width, height } = image;
@@ -70,6 +67,7 @@ export async function findBarcodes(
   };
   const level = await barcodesIn(
     cleaned(resampled(image, width, height, inPhoto), quarterTurns % 2 !== 0),
+    SECOND_TRY,
     engines,
   );
   return level.map((barcode) => ({ ...barcode, corners: barcode.corners.map(inPhoto) }));

@@ -100,8 +100,29 @@ function grow(marks: Mark[]): Chain[] {
   return chains;
 }
 
+/** A logo or a very tall letter can make a second chain start in the middle of a word. */
+function rejoined(chains: Chain[]): Chain[] {
+  const words: Chain[] = [];
+  return chains.filter((chain) => {
+    if (chain.letters.length < 3) return true;
+    const touches = (last: Mark): boolean =>
+      chain.letters.some(
+        (mark) =>
+          mark.polarity === last.polarity &&
+          sharedWidth(last, mark) > -0.25 * heightOf(last) &&
+          sharedHeight(last, mark) > 0.6 * Math.max(heightOf(last), heightOf(mark)),
+      );
+    const first = words.find(({ letters }) => touches(letters.at(-1)!));
+    if (first) {
+      first.letters = ranked([...first.letters, ...chain.letters], ({ left }) => -left);
+      first.specks.push(...chain.specks);
+    } else words.push(chain);
+    return !first;
+  });
+}
+
 export function chainsOf(marks: Mark[]): Chain[] {
-  const chains = grow(marks);
+  const chains = rejoined(grow(marks));
   const inWords = new Set(chains.flatMap(({ letters }) => (letters.length > 2 ? letters : [])));
   const loose = marks.filter((mark) => !inWords.has(mark));
   return chains.map(({ letters, specks }) => ({
