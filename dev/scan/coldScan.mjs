@@ -1,5 +1,6 @@
 // One scan in a new Deno process on Linux, as a hosted function's first would be. It prints what the limits count.
-// deno run -A --no-config --node-modules-dir=none dev/scan/coldScan.mjs IMAGE
+// With several images it shows the memory of a function that stays warm.
+// DENO_NO_PACKAGE_JSON=1 deno run -A --no-config --node-modules-dir=none dev/scan/coldScan.mjs IMAGE
 /* global Deno */
 import { loadEngines } from '../../supabase/functions/scan-card/engines.ts';
 import { extractFields } from '../../supabase/functions/scan-card/fields/extractFields.ts';

@@ -11,6 +11,7 @@ export type Word = { text: string; confidence: number; left: number; right: numb
  */
 export type Line = Box & { words: Word[] };
 
-export type Barcode = { value: string; format: ScanBarcodeFormat };
+/** A faint one was barely readable, and its single check digit lets a few misreads through. */
+export type Barcode = { value: string; format: ScanBarcodeFormat; isFaint: boolean };
 
 export type Reading = { lines: Line[]; barcodes: Barcode[] };

@@ -116,6 +116,16 @@ describe('the card number', () => {
     expect(read(text, { barcodes: values.map(code128) }).cardNumber).toEqual(expected);
   });
 
+  test('trusts a faint barcode only if the print confirms it, and never over the print', () => {
+    const beside = (value) =>
+      read(`Card number ${NUMBER}`, { barcodes: [{ ...code128(value), isFaint: true }] });
+    expect(beside(NUMBER).barcodeValue).toBe(NUMBER);
+    expect(beside('6035718800421147')).toMatchObject({
+      cardNumber: doubtful(NUMBER),
+      barcodeValue: doubtful('6035718800421147'),
+    });
+  });
+
   test('picks its own barcode from among a price code and a link', () => {
     const barcodes = [
       { value: '4006381333931', format: 'EAN13' },

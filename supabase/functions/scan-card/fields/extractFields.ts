@@ -25,10 +25,9 @@ function chooseBarcode(barcodes: Barcode[], values: Value[]): (Barcode & Found<s
   const [best, ...others] = ranked(barcodes, scoreOf);
   if (!best) return undefined;
   const isContested = others.some((other) => other.value !== best.value && scoreOf(other) === scoreOf(best));
-  return {
-    format: best.format,
-    ...found(best.value, CHECKED, isContested || (best.format === 'NONE' && scoreOf(best) < 3)),
-  };
+  const isUnconfirmed =
+    (best.isFaint || best.format === 'NONE') && !printed.some(({ code }) => code === best.value);
+  return { format: best.format, ...found(best.value, CHECKED, isContested || isUnconfirmed) };
 }
 
 export function extractFields({ lines, barcodes }: Reading, hints: ScanHints, now: Date): ScanResult {

@@ -57,7 +57,8 @@ function numberScore(value: Code, barcode?: Barcode): number {
 function numberFrom(best: Code, isContested: boolean, barcode?: Barcode): Found<string> {
   const match = partLike(best.code, barcode?.value);
   if (match?.slips === 0 && hasUsualLength(best)) return found(best.code, CONFIRMED, false);
-  if (match?.slips) return found(best.code.includes('-') ? best.code : match.part, best.confidence, true);
+  if (match?.slips)
+    return found(best.code.includes('-') || barcode?.isFaint ? best.code : match.part, best.confidence, true);
   return found(best.code, best.confidence, isContested || isRisky(best) || !hasUsualLength(best));
 }
 

@@ -22,6 +22,9 @@ const FIRST_TRY: Search = {
 };
 const SECOND_TRY: Search = { formats: ['Code128', 'QRCode', 'PDF417', 'EAN13', 'UPCA'], tryInvert: false };
 
+/** A clear barcode reads the same along at least this many lines across it. */
+const CLEAR_LINES = 4;
+
 async function barcodesIn(image: Grey, search: Search, engines: Engines): Promise<PlacedBarcode[]> {
   const found = await engines.readBarcodes(toImageData(image), {
     ...search,
@@ -29,9 +32,11 @@ async function barcodesIn(image: Grey, search: Search, engines: Engines): Promis
     textMode: 'Plain',
     maxNumberOfSymbols: 3,
   });
-  return found.map(({ text, format, position }) => ({
+  return found.map(({ text, format, position, lineCount }) => ({
     value: text,
     format: DRAWN_AS[format] ?? 'NONE',
+    // Only plain stripes are read in lines.
+    isFaint: lineCount > 0 && (lineCount < CLEAR_LINES || search === SECOND_TRY),
     corners: [position.topLeft, position.topRight, position.bottomRight, position.bottomLeft],
   }));
 }

@@ -19,6 +19,6 @@ export async function readPhoto(photo: ImageData, engines: Engines): Promise<Rea
   const stripsAfter = (turn: number): Strip[] => findStrips(marks, angle + turn).filter(isText);
   return {
     lines: await readLines(stripsAfter, stripReader(image, engines)),
-    barcodes: barcodes.map(({ value, format }) => ({ value, format })),
+    barcodes: barcodes.map(({ value, format, isFaint }) => ({ value, format, isFaint })),
   };
 }
