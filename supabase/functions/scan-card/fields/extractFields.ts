@@ -27,7 +27,7 @@ function chooseBarcode(barcodes: Barcode[], values: Value[]): (Barcode & Found<s
   const isContested = others.some((other) => other.value !== best.value && scoreOf(other) === scoreOf(best));
   const isUnconfirmed =
     (best.isFaint || best.format === 'NONE') && !printed.some(({ code }) => code === best.value);
-  return { format: best.format, ...found(best.value, CHECKED, isContested || isUnconfirmed) };
+  return { ...best, ...found(best.value, CHECKED, isContested || isUnconfirmed) };
 }
 
 export function extractFields({ lines, barcodes }: Reading, hints: ScanHints, now: Date): ScanResult {
