@@ -29,7 +29,7 @@ test('an export with the publishable key passes', () => {
 test.each([
   [{ sources: [...CLEAN, '/dev/sandbox/billing.ts'] }, 'holds /dev/sandbox/billing.ts'],
   [{ sources: [...CLEAN, '/test/fakes/notifier.ts'] }, 'holds /test/fakes/notifier.ts'],
-  [{ sources: [] }, 'lacks the release Billing'],
+  [{ sources: CLEAN.slice(1) }, 'lacks the release Billing'],
   [{ code: DEMO_LOGIN.passphrase }, DEMO_LOGIN.passphrase],
   [{ code: jwt('service_role') }, 'holds a secret key'],
   [{ code: `sb_secret_${'a'.repeat(30)}` }, 'holds a secret key'],

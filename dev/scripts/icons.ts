@@ -4,7 +4,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { brandGradient, palettes } from '@/constants/theme';
 import { main, ROOT } from '../shell';
-import { installChromium, launchOptions } from '../web/chromium';
+import { prepareChromium, launchOptions } from '../web/chromium';
 
 type IconPlan = { size: number; glyphShare: number; ground?: 'square' | 'rounded'; oneColour?: boolean };
 
@@ -19,7 +19,7 @@ const ICONS: Record<string, IconPlan> = {
 };
 
 main(async () => {
-  await installChromium();
+  await prepareChromium();
   const browser = await chromium.launch(launchOptions());
   const glyph = readFileSync(path.join(ROOT, 'assets/glyph.svg'), 'utf8');
   for (const [name, { size, glyphShare, ground, oneColour }] of Object.entries(ICONS)) {

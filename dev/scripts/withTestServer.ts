@@ -3,7 +3,7 @@
 import path from 'node:path';
 import { main, ROOT, run } from '../shell';
 import { startServer, supabase, testStack } from '../supabase/localServer';
-import { installChromium } from '../web/chromium';
+import { prepareChromium } from '../web/chromium';
 import { expo } from '../web/expo';
 import { serve } from '../web/serve';
 
@@ -18,7 +18,7 @@ main(async () => {
     supabase(stack, 'db', 'reset');
     const env: Record<string, string> = { SPENDBY_TEST_SERVER: JSON.stringify(server) };
     if (mode === '--web') {
-      await installChromium();
+      await prepareChromium();
       await expo(['export', '--platform', 'web', '--output-dir', WEB_BUILD], server, { sandbox: true });
       env.SPENDBY_TEST_APP = await serve(WEB_BUILD);
     }

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { button, openTab } from '../web/drive';
+import { button, openTab, pickFile } from '../web/drive';
 
 export async function openImport(page: Page): Promise<void> {
   await openTab(page, 'Settings');
@@ -8,11 +8,7 @@ export async function openImport(page: Page): Promise<void> {
 }
 
 export async function chooseFile(page: Page, name: string, content: string | Buffer): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose a file').click(),
-  ]);
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await pickFile(page, 'Choose a file', { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
 export async function openExport(page: Page, kind: 'Encrypted backup' | 'CSV file'): Promise<void> {

@@ -1,6 +1,11 @@
-import { existsSync } from 'node:fs';
+import { cpSync, existsSync } from 'node:fs';
+import path from 'node:path';
 import { chromium, type BrowserContextOptions, type LaunchOptions } from '@playwright/test';
-import { findOnPath, run } from '../shell';
+import { findOnPath, ROOT, run } from '../shell';
+
+export const CARD_PHOTO = path.join(ROOT, 'test/fixtures/scan/card.jpg');
+// A single JPEG is a valid Motion JPEG, but Chromium goes by the file's name.
+const CARD_FILM = path.join(ROOT, '.cache/card.mjpeg');
 
 function findChromium(): string | undefined {
   const candidates = [
@@ -11,7 +16,8 @@ function findChromium(): string | undefined {
   return candidates.find((file) => file && existsSync(file));
 }
 
-export async function installChromium(): Promise<void> {
+export async function prepareChromium(): Promise<void> {
+  cpSync(CARD_PHOTO, CARD_FILM);
   if (findChromium()) return;
   if (process.getuid?.() === 0 && existsSync('/etc/debian_version')) {
     await run('apt-get', ['update', '-qq']);
@@ -23,14 +29,14 @@ export async function installChromium(): Promise<void> {
   }
 }
 
-/** A browser that can reach nothing but this computer. */
-export function launchOptions(...args: string[]): LaunchOptions {
+/** A browser that can reach nothing but this computer, and whose camera films a gift card. */
+export function launchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--use-fake-device-for-media-stream',
-      ...args,
+      `--use-file-for-fake-video-capture=${CARD_FILM}`,
     ],
   };
 }

@@ -1,5 +1,7 @@
-import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
+import type { Browser, BrowserContextOptions, FileChooser, Locator, Page } from '@playwright/test';
 import type { Login } from '../accounts/testAccount';
+import { testServer } from '../supabase/localServer';
+import { codeSentBy } from '../supabase/mail';
 import { PHONE_WINDOW } from './chromium';
 
 /** A new phone-sized browser on the test build, with notifications allowed unless the options say otherwise. */
@@ -27,8 +29,45 @@ export function stackedCard(page: Page, retailer: string): Locator {
   return page.getByRole('button', { name: `${retailer}, ` });
 }
 
+export async function fillIn(page: Page, values: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(values)) await field(page, label).fill(text);
+}
+
+/** Presses a button that opens a picker, and picks this file there. */
+export async function pickFile(page: Page, label: string | RegExp, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
+  await chooser.setFiles(file);
+}
+
+export async function cameraStarted(page: Page): Promise<void> {
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
+}
+
+export async function takePhoto(page: Page): Promise<void> {
+  await cameraStarted(page);
+  await button(page, 'Take photo').click();
+}
+
+/** Chooses from the menu on Card Detail. */
+export async function cardAction(page: Page, name: string): Promise<void> {
+  await button(page, 'Edit, archive or delete').click();
+  await page.getByRole('dialog').getByRole('button', { name: new RegExp(`^${name}`) }).click();
+}
+
+export async function spend(page: Page, amount: string, note = ''): Promise<void> {
+  await button(page, 'Record spend').click();
+  await field(page, 'Amount').and(page.locator(':focus')).waitFor();
+  await fillIn(page, { Amount: amount, Note: note });
+  await button(page, 'Save spend').click();
+}
+
 export async function openTab(page: Page, name: 'Wallet' | 'Reminders' | 'Settings'): Promise<void> {
   await page.getByRole('tab', { name }).click();
+}
+
+/** The code that pressing this button sends. */
+export function askForCode(page: Page, email: string, label: string): Promise<string> {
+  return codeSentBy(testServer(), email, () => button(page, label).click());
 }
 
 export async function unlock(page: Page, passphrase: string): Promise<void> {
