@@ -1,6 +1,7 @@
+import { fireEvent } from '@testing-library/react-native';
 import * as overview from '@/lib/cards/overview';
 import * as services from '@/stores/services';
-import { launchApp, press, sampleCard, screen, setUpDevice } from './app';
+import { launchApp, sampleCard, screen, setUpDevice } from './app';
 
 jest.mock('@/stores/services', () => ({ __esModule: true, ...jest.requireActual('@/stores/services') }));
 jest.mock('@/lib/cards/overview', () => ({
@@ -27,6 +28,7 @@ test('a screen that throws shows none of the error, and can be tried again', asy
   expect(screen.queryByText(/6035/)).toBeNull();
 
   broken.mockRestore();
-  await press('Try again');
+  // The retry settles only after React's next commit, so awaiting it inside act would never end.
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   expect(await screen.findByLabelText('Total value: $50.00')).toBeOnTheScreen();
 });
