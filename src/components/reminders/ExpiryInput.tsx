@@ -13,7 +13,7 @@ import { useScheme } from '@/hooks/useTheme';
 import { isCalendarDate, type CalendarDate } from '@/lib/cards/calendarDate';
 import type { CardFormValues } from '@/lib/cards/cardForm';
 import { timeLeftText } from '@/lib/cards/expiry';
-import { DATE_PATTERNS, parseExpiry } from '@/lib/reminders/typedExpiry';
+import { DATE_PATTERNS, parseExpiry } from '@/lib/cards/typedExpiry';
 import { MonthSheet } from './MonthSheet';
 import { ValidForSheet } from './ValidForSheet';
 

@@ -1,7 +1,7 @@
+import { isDate } from '../../cards/dateSpellings';
 import { quoted, type Problem } from '../reading';
 import { isBlank } from './cells';
 import { currenciesFor } from './currencySigns';
-import { isDate } from './dateSpellings';
 import { claimsOf, namesSpending, RANK, ROLE_NAMES, type Claim, type Role } from './headerWords';
 import type { Table } from './table';
 

@@ -1,11 +1,11 @@
 import type { CalendarDate } from '../../cards/calendarDate';
 import type { CardDetails } from '../../cards/card';
+import { readingsOf } from '../../cards/dateSpellings';
 import { formatDate } from '../../cards/dateText';
 import type { DateOrder } from '../../cards/region';
 import { UserError } from '../../userError';
 import { quoted } from '../reading';
 import { compact, isBlank } from './cells';
-import { readingsOf } from './dateSpellings';
 import type { Ask, ColumnText } from './questions';
 
 type Expiry = Pick<CardDetails, 'expiresOn' | 'neverExpires'>;

@@ -1,5 +1,5 @@
-import { addDays } from '../cards/calendarDate';
-import { formatDate } from '../cards/dateText';
+import { addDays } from './calendarDate';
+import { formatDate } from './dateText';
 import { parseExpiry } from './typedExpiry';
 
 test.each([

@@ -1,6 +1,6 @@
-import type { CalendarDate } from '../cards/calendarDate';
-import type { DateOrder } from '../cards/region';
-import { readingsOf } from '../transfer/sheet/dateSpellings';
+import type { CalendarDate } from './calendarDate';
+import { readingsOf } from './dateSpellings';
+import type { DateOrder } from './region';
 
 export type TypedExpiry = { date: CalendarDate; error?: undefined } | { date?: undefined; error: string };
 

@@ -1,6 +1,6 @@
-import { addDays, calendarDate, lastDayOfMonth, type CalendarDate } from '../../cards/calendarDate';
-import type { DateOrder } from '../../cards/region';
-import { folded } from '../../words';
+import { folded } from '../words';
+import { addDays, calendarDate, lastDayOfMonth, type CalendarDate } from './calendarDate';
+import type { DateOrder } from './region';
 
 /** The day that a text names under each order in which it names one. */
 type DateReadings = Partial<Record<DateOrder, CalendarDate | null>>;
