@@ -7,6 +7,7 @@ import { Header } from '@/components/ui/Header';
 import { RowPanel, SectionLabel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { openAppSettings } from '@/device/appSettings';
 import { notifierHost } from '@/device/notifierHost';
 
 export default function ReminderHelpScreen(): ReactNode {
@@ -22,7 +23,7 @@ export default function ReminderHelpScreen(): ReactNode {
       </RowPanel>
       <SectionLabel>To be sure</SectionLabel>
       <RowPanel>
-        {notifierHost.openSettings && (
+        {openAppSettings && (
           <Row
             icon="settings-outline"
             title="Open system settings"

@@ -2,6 +2,8 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { notifier } from './notifier';
 
+jest.unmock('./notifier');
+
 // The library itself needs native modules that the Android preset lacks.
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { NONE: 2, HIGH: 6 },

@@ -3,7 +3,6 @@ import type { NotifierHost } from '@/lib/reminders/notifier';
 export const notifierHost: NotifierHost = {
   kind: 'browser',
   place: 'in this browser',
-  openSettings: null,
   onPermissionChange(listener) {
     const watch = new AbortController();
     navigator.permissions

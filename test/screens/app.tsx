@@ -19,10 +19,6 @@ import { backend, CODE, resetBackend } from './backend';
 export { backend, CODE, screen };
 export { inDays, sampleCard } from '../../dev/accounts/localWallet';
 
-jest.mock('@/device/notifier', () => ({
-  notifier: new (jest.requireActual('../fakes/fakeNotifier').FakeNotifier)(),
-}));
-
 export const EMAIL = 'ada@example.com';
 export const PASSPHRASE = 'otter violin maple crater';
 

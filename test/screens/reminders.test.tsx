@@ -20,10 +20,6 @@ import {
   type,
 } from './app';
 
-jest.mock('@/device/notifier', () => ({
-  notifier: new (jest.requireActual('../fakes/fakeNotifier').FakeNotifier)(),
-}));
-
 const onAndroid = Platform.OS === 'android';
 const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
 

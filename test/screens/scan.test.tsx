@@ -24,9 +24,6 @@ import {
   type,
 } from './app';
 
-jest.mock('@/device/notifier', () => ({
-  notifier: new (jest.requireActual('../fakes/fakeNotifier').FakeNotifier)(),
-}));
 jest.mock('@/lib/supabase/scan', () => ({ scanOnServer: jest.fn() }));
 jest.mock('@/lib/supabase/photos', () => ({ photoBucket: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));

@@ -46,10 +46,8 @@ process.env.EXPO_PUBLIC_SUPABASE_URL = 'http://127.0.0.1:9';
 process.env.EXPO_PUBLIC_SUPABASE_ANON_KEY = 'test';
 
 jest.mock('@/device/billing', () => require('../../dev/sandbox/billing'));
+jest.mock('@/device/notifier', () => ({ notifier: new (require('../fakes/fakeNotifier').FakeNotifier)() }));
 jest.mock('@/lib/supabase/client', () => ({ SESSION_KEY: 'session', connect: () => ({}) }));
 jest.mock('@/lib/supabase/auth', () => require('./backend').auth);
 jest.mock('@/lib/supabase/profiles', () => require('./backend').profiles);
 jest.mock('@/lib/supabase/records', () => require('./backend').records);
-
-// Importing it throws under the Android preset.
-jest.mock('expo-notifications', () => ({}));

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { notifierHost } from '@/device/notifierHost';
+import { openAppSettings } from '@/device/appSettings';
 import { askForNotifications, reschedule, useReminderStore } from '@/stores/reminderStore';
 import { toastFailure } from '@/stores/toastStore';
 
@@ -10,7 +10,7 @@ export function openReminderHelp(): void {
 }
 
 export function openSystemSettings(): void {
-  if (notifierHost.openSettings) notifierHost.openSettings().catch(toastFailure);
+  if (openAppSettings) openAppSettings().catch(toastFailure);
   else openReminderHelp();
 }
 
@@ -26,7 +26,7 @@ export function DeliveryBanner(): ReactNode {
   const failed = useReminderStore((state) => state.failed);
 
   if (permission === 'askable' || permission === 'denied') {
-    const canLead = permission === 'askable' || notifierHost.openSettings !== null;
+    const canLead = permission === 'askable' || openAppSettings !== null;
     const action = {
       label: permission === 'askable' ? 'Turn on' : 'Open settings',
       onPress: manageNotifications,

@@ -6,7 +6,7 @@ import { Note } from '@/components/ui/Note';
 import { RowPanel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { notifierHost } from '@/device/notifierHost';
+import { openAppSettings } from '@/device/appSettings';
 import { fromLibrary } from '@/device/photoSources';
 import { useAction } from '@/hooks/useAction';
 import type { Scan } from '@/hooks/useScan';
@@ -73,8 +73,7 @@ export function NoCamera({
   denied,
   onRetry,
 }: Props & { denied: boolean; onRetry: () => void }): ReactNode {
-  const { openSettings } = notifierHost;
-  const where = openSettings ? 'Settings' : 'your browser’s settings for this site';
+  const where = openAppSettings ? 'Settings' : 'your browser’s settings for this site';
   return (
     <Screen header={HEADER}>
       <EmptyState
@@ -86,8 +85,8 @@ export function NoCamera({
             : 'Another app may be using it. Try again, or use a photo you already have.'
         }
       >
-        {denied && openSettings ? (
-          <Button icon="settings-outline" label="Open Settings" onPress={openSettings} />
+        {denied && openAppSettings ? (
+          <Button icon="settings-outline" label="Open Settings" onPress={openAppSettings} />
         ) : (
           <Button icon="refresh" label="Try again" onPress={onRetry} />
         )}

@@ -23,7 +23,5 @@ export type NotifierHost = {
   kind: 'ios' | 'android' | 'browser';
   /** Ends a sentence such as "3 reminders are set…". */
   place: string;
-  /** Null where the app cannot lead the user to the system's settings. */
-  openSettings: (() => Promise<void>) | null;
   onPermissionChange(listener: () => void): () => void;
 };
