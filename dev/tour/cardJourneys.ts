@@ -81,7 +81,7 @@ export const adding: Journey = async ({ page, enter, press, stop }) => {
   await press('Keep editing', 'Save card');
   await stop('permission', 'Get reminded in time');
   await press('Not now', /^Photo of the card/);
-  await stop('photo', 'Bookshop');
+  await stop('photo', 'You can turn notifications on');
 };
 
 const LONG_NAME = 'The Old Northumberland Garden & Kitchenware Emporium Limited';
