@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { photoCache } from '@/device/photoCache';
+import { persistently } from '@/lib/persistently';
 import { Album } from '@/lib/photos/album';
-import { persistently } from '@/lib/photos/persistently';
 import { PHOTO_KIND } from '@/lib/photos/photoRecords';
 import { photoBucket } from '@/lib/supabase/photos';
 import { together } from '@/lib/together';

@@ -45,7 +45,7 @@ export async function rememberAccount(account: Account): Promise<void> {
 /** Opens the wallet from what the device holds. The network comes afterwards. */
 export async function enterVault(key: VaultKey, { isNew = false, locked = false } = {}): Promise<void> {
   const vault = await openVault(key);
-  await startSync(vault, isNew);
+  startSync(vault, isNew);
   openWallet(vault);
   useSessionStore.setState({ phase: 'open', locked });
   void syncNow();

@@ -8,9 +8,9 @@ export const useSyncStore = create<SyncStatus>(() => IDLE_STATUS);
 
 let syncer: Syncer | null = null;
 
-export async function startSync(vault: Vault, isNew: boolean): Promise<void> {
+export function startSync(vault: Vault, isNew: boolean): void {
   const remote = remoteRecords(server(), vault.options.key);
-  syncer = await Syncer.attach(vault, remote, (status) => useSyncStore.setState(status), isNew);
+  syncer = new Syncer(vault, remote, (status) => useSyncStore.setState(status), isNew);
 }
 
 export async function syncNow(options?: { full: boolean }): Promise<void> {

@@ -82,7 +82,7 @@ test('the other phone reports that the account is gone, keeps its cards and uplo
   const other = connect(local);
   await verifyPassword(other, account.email, account.password);
   const { wallet } = await account.phone();
-  const syncer = await Syncer.attach(wallet.vault, remoteRecords(other, account.key), () => {});
+  const syncer = new Syncer(wallet.vault, remoteRecords(other, account.key), () => {});
   await syncer.sync();
 
   await deleteAccountOnServer(account.server, account.key.userId);

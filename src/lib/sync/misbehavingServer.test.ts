@@ -13,7 +13,7 @@ const flipBit = (id, column) => {
 
 async function syncedPhone(options = { key: wallet.vault.options.key }) {
   const phone = await localWallet(options);
-  const its = await Syncer.attach(phone.vault, server, () => {});
+  const its = new Syncer(phone.vault, server, () => {});
   syncers.push(its);
   await its.sync();
   return { wallet: phone, syncer: its };

@@ -109,6 +109,31 @@ describe('a server restored from a backup', () => {
     await syncOnce(a.vault, server, options);
     expect(server.rows.has(id)).toBe(true);
   });
+
+  test('gets back everything although the comparison that it set off was cut short', async () => {
+    await shareCard();
+    const outdated = server.rows.get(id);
+    await a.updateCard(id, { pin: '1' });
+    await sync(a, a);
+    const [entry] = a.vault.childrenOf(id);
+    server.rows.delete(entry.id);
+    server.plant(outdated);
+
+    const pull = server.pull.bind(server);
+    jest.spyOn(server, 'pull').mockImplementationOnce(pull).mockRejectedValueOnce(new Error('Offline'));
+    await expect(sync(a)).rejects.toThrow('Offline');
+    await sync(a);
+    expect(server.rows.has(entry.id)).toBe(true);
+  });
+});
+
+test('a browser tab gets what another tab has synced into the storage that they share', async () => {
+  await shareCard();
+  const otherTab = await localWallet(a.vault.options);
+  await a.spend(id, 2000);
+  await a.spend(id, 1000);
+  await sync(a, a, otherTab);
+  expect(otherTab.snapshot.cards).toMatchObject([{ balanceMinor: 2000 }]);
 });
 
 test('edits made while their record is being pushed are sent too, however many follow one another', async () => {

@@ -8,6 +8,7 @@ import type { Page, Remote } from './remote';
 import { parseSyncNote, type SyncNote } from './syncNote';
 
 const COMPARE_EVERY_MS = 7 * 86_400_000;
+const LONG_AGO = 0;
 const PUSH_BATCH = 200;
 // Past this many pushes that met a conflict, another phone is still writing, and a retry follows.
 const MOST_SETBACKS = 5;
@@ -23,12 +24,8 @@ export type RoundOptions = {
 export type RoundResult = { unreadableIds: string[] };
 
 /** Pulls, merges and pushes once. Rounds of one vault must not overlap; the user's writes may overlap a round. */
-export async function syncOnce(
-  vault: Vault,
-  remote: Remote,
-  options: RoundOptions = {},
-): Promise<RoundResult> {
-  return new SyncRound(vault, remote, options, parseSyncNote(await vault.readSyncNote())).run();
+export function syncOnce(vault: Vault, remote: Remote, options: RoundOptions = {}): Promise<RoundResult> {
+  return new SyncRound(vault, remote, options, parseSyncNote(vault.syncNote())).run();
 }
 
 class SyncRound {
@@ -74,6 +71,8 @@ class SyncRound {
   }
 
   private async compareAll(): Promise<void> {
+    // Stays due until it has been completed, since whatever set it off may not show again.
+    if (this.note.comparedAt !== null) await this.remember({ comparedAt: LONG_AGO });
     this.unreadable.clear();
     const { seenIds, cursor } = await this.pull(0);
     const isLost = (slot: Slot): boolean => slot.server !== null && !seenIds.has(slot.record.id);

@@ -6,7 +6,7 @@ import { IDLE_STATUS, Syncer } from './syncer';
 
 let server, storage, wallet, syncer, pull, id, statuses, onRoundEnd;
 const attach = (vault, isNew) =>
-  Syncer.attach(
+  new Syncer(
     vault,
     server,
     (status) => {
@@ -22,7 +22,7 @@ beforeEach(async () => {
   [server, storage, statuses] = [new MemoryServer(2), failingStorage(), []];
   wallet = await localWallet({ storage });
   id = await wallet.addCard(sampleCard());
-  syncer = await attach(wallet.vault, true);
+  syncer = attach(wallet.vault, true);
   await syncer.sync();
   await syncer.sync();
   pull = jest.spyOn(server, 'pull');
@@ -129,7 +129,7 @@ test('a write that the server will never take is set aside by name, and the rest
 test('a new phone shows its first download until it has everything, through a full disk', async () => {
   const small = Object.assign(failingStorage(), { writesLeft: 2 });
   const phone = await localWallet({ key: wallet.vault.options.key, storage: small });
-  const first = await attach(phone.vault);
+  const first = attach(phone.vault);
   expect(first.status.firstDownload).toEqual({ done: 0, total: 0 });
   await first.sync();
   expect(first.status).toMatchObject({ trouble: 'storage', firstDownload: { done: 2, total: 3 } });
@@ -138,7 +138,7 @@ test('a new phone shows its first download until it has everything, through a fu
   await first.sync();
   expect(first.status).toMatchObject({ trouble: null, firstDownload: null });
   expect(phone.snapshot).toEqual(wallet.snapshot);
-  expect((await attach(phone.vault)).status.firstDownload).toBeNull();
+  expect(attach(phone.vault).status.firstDownload).toBeNull();
 });
 
 test('a card damaged on the device is reported before any sync, and then fetched again', async () => {
@@ -147,7 +147,7 @@ test('a card damaged on the device is reported before any sync, and then fetched
     '{',
   );
   const reopened = await localWallet(wallet.vault.options);
-  const restarted = await attach(reopened.vault);
+  const restarted = attach(reopened.vault);
   expect(restarted.status.unreadable).toBe(1);
   await restarted.sync();
   expect(restarted.status.unreadable).toBe(0);

@@ -1,3 +1,4 @@
+import { persistently } from '../persistently';
 import { ServerError, type ServerTrouble } from '../serverError';
 import { StorageError } from '../vault/slotStore';
 import type { Vault } from '../vault/vault';
@@ -33,9 +34,6 @@ export const IDLE_STATUS: SyncStatus = {
   firstDownload: null,
 };
 
-const FIRST_RETRY_MS = 2_000;
-const LONGEST_RETRY_MS = 120_000;
-
 function troubleOf(error: unknown): SyncStatus['trouble'] {
   if (error instanceof ServerError) return error.trouble;
   return error instanceof StorageError ? 'storage' : 'failed';
@@ -44,46 +42,34 @@ function troubleOf(error: unknown): SyncStatus['trouble'] {
 /** Keeps a vault in step with the server: after each save and on request, one round at a time, with back-off. */
 export class Syncer {
   status = IDLE_STATUS;
-  private running: Promise<void> | null = null;
-  private wanted: { full: boolean } | null = null;
-  private retry: ReturnType<typeof setTimeout> | undefined;
-  private failures = 0;
+  private readonly rounds = persistently(() => this.round());
+  private wantsFull = false;
   private stopped = false;
   private readonly repairedIds = new Set<string>();
 
-  private constructor(
+  /** `isNew`: the vault was created a moment ago on this device, so there is nothing to wait for. */
+  constructor(
     private readonly vault: Vault,
     private readonly remote: Remote,
     private readonly onStatus: (status: SyncStatus) => void,
-  ) {}
-
-  /** `isNew`: the vault was created a moment ago on this device, so there is nothing to wait for. */
-  static async attach(
-    vault: Vault,
-    remote: Remote,
-    onStatus: (status: SyncStatus) => void,
     isNew = false,
-  ): Promise<Syncer> {
-    const syncer = new Syncer(vault, remote, onStatus);
-    const { comparedAt, unreadableIds } = parseSyncNote(await vault.readSyncNote());
-    syncer.publish({
+  ) {
+    const { comparedAt, unreadableIds } = parseSyncNote(vault.syncNote());
+    this.publish({
       firstDownload: isNew || comparedAt !== null ? null : { done: 0, total: 0 },
       unreadable: new Set([...unreadableIds, ...vault.damagedIds()]).size,
-      ...syncer.backlog(),
+      ...this.backlog(),
     });
     vault.subscribe((_, origin) => {
-      syncer.publish(syncer.backlog());
-      if (origin === 'local') void syncer.sync();
+      this.publish(this.backlog());
+      if (origin === 'local') void this.sync();
     });
-    return syncer;
   }
 
   /** Resolves once a round that began after this call has ended. Failure shows in the status, never as a rejection. */
   sync({ full = false }: { full?: boolean } = {}): Promise<void> {
-    if (this.stopped) return Promise.resolve();
-    this.wanted = { full: full || this.wanted?.full === true };
-    this.running ??= Promise.resolve().then(() => this.drain());
-    return this.running;
+    this.wantsFull ||= full;
+    return this.rounds.run();
   }
 
   dismissRepairs(): void {
@@ -93,20 +79,12 @@ export class Syncer {
 
   stop(): void {
     this.stopped = true;
-    clearTimeout(this.retry);
+    this.rounds.stop();
   }
 
-  private async drain(): Promise<void> {
-    while (this.wanted && !this.stopped) {
-      const { full } = this.wanted;
-      this.wanted = null;
-      await this.round(full);
-    }
-    this.running = null;
-  }
-
-  private async round(full: boolean): Promise<void> {
-    clearTimeout(this.retry);
+  private async round(): Promise<void> {
+    const full = this.wantsFull;
+    this.wantsFull = false;
     this.publish({ syncing: true });
     try {
       const { unreadableIds } = await syncOnce(this.vault, this.remote, {
@@ -115,7 +93,6 @@ export class Syncer {
           this.status.firstDownload && this.publish({ firstDownload: { done, total } }),
         onRepair: (ids) => ids.forEach((id) => this.repairedIds.add(id)),
       });
-      this.failures = 0;
       this.publish({
         syncing: false,
         trouble: null,
@@ -127,11 +104,7 @@ export class Syncer {
     } catch (error) {
       this.publish({ syncing: false, trouble: troubleOf(error) });
       if (this.status.trouble === 'account-gone') this.stop();
-      if (this.stopped) return;
-      this.retry = setTimeout(
-        () => void this.sync({ full }),
-        Math.min(FIRST_RETRY_MS * 2 ** this.failures++, LONGEST_RETRY_MS),
-      );
+      throw error;
     }
   }
 

@@ -36,12 +36,14 @@ export class Vault {
     readonly options: VaultOptions,
     readonly cipher: RecordCipher,
     private readonly store: SlotStore,
+    private note: string | null,
   ) {}
 
   static async open(options: VaultOptions): Promise<Vault> {
     const cipher = await createRecordCipher(options.crypto, options.key);
-    const vault = new Vault(options, cipher, new SlotStore(options.storage, options.key.keyId));
-    const { slots, damagedIds } = await vault.store.load(cipher);
+    const store = new SlotStore(options.storage, options.key.keyId);
+    const vault = new Vault(options, cipher, store, await store.readSyncNote());
+    const { slots, damagedIds } = await store.load(cipher);
     slots.forEach((slot) => vault.index(slot));
     damagedIds.forEach((id) => vault.damaged.add(id));
     await vault.deleteOrphans(
@@ -106,12 +108,16 @@ export class Vault {
     return this.exclusive(() => this.commit(plan(), 'sync'));
   }
 
-  readSyncNote(): Promise<string | null> {
-    return this.store.readSyncNote();
+  /** Read once, before the records: another browser tab can move the stored cursor past rows that this one lacks. */
+  syncNote(): string | null {
+    return this.note;
   }
 
   saveSyncNote(note: string): Promise<void> {
-    return this.exclusive(() => this.store.saveSyncNote(note));
+    return this.exclusive(async () => {
+      await this.store.saveSyncNote(note);
+      this.note = note;
+    });
   }
 
   /** Lets writes under way finish and refuses later ones, so that clearing the device leaves nothing behind. */

@@ -21,7 +21,11 @@ test('failed work is retried after growing pauses, until it succeeds', async () 
 test('requests during a run make one more run, and none follows a stop', async () => {
   const work = jest.fn().mockRejectedValue(new Error());
   const { run, stop } = persistently(work);
-  for (let i = 0; i < 3; i++) run();
+  run();
+  await Promise.resolve();
+  expect(work).toHaveBeenCalledTimes(1);
+  run();
+  run();
   await jest.advanceTimersByTimeAsync(0);
   stop();
   run();
