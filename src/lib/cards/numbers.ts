@@ -1,5 +1,5 @@
-import { folded } from '../words';
 import type { CardDetails } from './card';
+import { plainName } from './names';
 
 type Numbered = Pick<CardDetails, 'cardNumber' | 'barcodeValue'>;
 
@@ -34,7 +34,7 @@ export function lookalikesAmong<T extends Pick<CardDetails, 'retailer'>>(cards: 
   const firstByName = new Map<string, T>();
   const lookalikes = new Set<T>();
   for (const card of cards) {
-    const name = folded(card.retailer);
+    const name = plainName(card.retailer);
     const first = firstByName.get(name);
     if (first) lookalikes.add(first).add(card);
     else firstByName.set(name, card);

@@ -59,6 +59,9 @@ test.each([
   ['CAFE', ['Café Zürich']],
   ['zür caf', ['Café Zürich']],
   ['renée', ['Books']],
+  ["macy's", ['Macy’s']],
+  ['macys', ['Macy’s']],
+  ['soren strasse', ['Macy’s']],
   ['1937', ['Café Zürich']],
   ['42 1937', ['Café Zürich']],
   ['6035', []],
@@ -68,6 +71,7 @@ test.each([
   const cards = await cardsOf(
     ['Café Zürich', null],
     ['Books', null, { cardNumber: '555001', notes: 'From RENEE' }],
+    ['Macy’s', null, { cardNumber: '555002', notes: 'Søren, Hauptstraße' }],
   );
   expect(names(searchCards(cards, query))).toEqual(found);
 });

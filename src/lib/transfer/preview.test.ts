@@ -48,6 +48,11 @@ test('a card is known by its number however that is spaced, unless its PIN diffe
   expect(sortAgainst(wallet, cards).held).toEqual([cards[0], cards[2]]);
 });
 
+test('a retailer is the same whichever apostrophe the keyboard typed', async () => {
+  await wallet.addCard(sampleCard({ retailer: 'Macy’s', cardNumber: '1001' }));
+  expect(await bring(wallet, csv("Store,Number\nMacy's,1001"))).toBe(0);
+});
+
 test('a live card keeps what has happened to it since the backup', async () => {
   await wallet.addCard(CARD);
   await wallet.updateCard(CARD.id, { cardNumber: '42', balanceMinor: 7 });

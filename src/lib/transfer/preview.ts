@@ -1,9 +1,9 @@
 import { v5 } from 'uuid';
 import type { Card, CardDetails } from '../cards/card';
+import { plainName } from '../cards/names';
 import { bareNumber, numberOf } from '../cards/numbers';
 import { PREFERENCES_ID, type Preferences } from '../wallet/preferences';
 import type { NewCard, Wallet } from '../wallet/wallet';
-import { folded } from '../words';
 import type { CardPast, FoundCard } from './reading';
 
 type Holder = Pick<Wallet, 'snapshot' | 'vault'>;
@@ -13,7 +13,7 @@ const RETURNED_CARDS = '5c1f0d0e-7b52-4c6e-9a43-2f8d6b1e90a7';
 /** Equal for two writings of one card. Short numbers repeat between retailers; long ones do not. */
 export function identityOf(card: CardDetails): string {
   const number = bareNumber(numberOf(card));
-  return /\d{14}/.test(number) ? number : `${number} ${folded(card.retailer)}`;
+  return /\d{14}/.test(number) ? number : `${number} ${plainName(card.retailer)}`;
 }
 
 /**
