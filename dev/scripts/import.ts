@@ -10,22 +10,33 @@ import { importReport } from '../transfer/importReport';
 
 const USAGE = 'Usage: npm run -s dev:import -- FILE [--locale en-US] [--currency USD]';
 
+// Intl would take the system's own conventions for a language that it does not know.
+function knownTag(locale: string): string {
+  try {
+    const [tag = ''] = Intl.DateTimeFormat.supportedLocalesOf(locale.replace('_', '-'));
+    return new Intl.Locale(tag).maximize().toString();
+  } catch {
+    throw new Error(`${locale} is not a known language tag.\n${USAGE}`);
+  }
+}
+
 function regionFor(locale: string, currency?: string): Region {
   if (currency && !isCurrency(currency))
     throw new Error(`${currency} is not an ISO 4217 currency code.\n${USAGE}`);
-  try {
-    const region = regionOf(new Intl.Locale(locale.replace('_', '-')).maximize().toString());
-    return { ...region, currency: currency || region.currency };
-  } catch {
-    throw new Error(`${locale} is not a language tag.\n${USAGE}`);
-  }
+  const region = regionOf(knownTag(locale));
+  return { ...region, currency: currency || region.currency };
 }
 
 main(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { locale: { type: 'string', default: 'en-US' }, currency: { type: 'string' } },
+    options: {
+      locale: { type: 'string', default: 'en-US' },
+      currency: { type: 'string' },
+      help: { type: 'boolean', short: 'h' },
+    },
   });
+  if (values.help) return console.log(USAGE);
   if (positionals.length !== 1) throw new Error(USAGE);
   // npm runs scripts in the project's folder, and names the one that it was called from.
   const file = path.resolve(process.env.INIT_CWD ?? '', ...positionals);

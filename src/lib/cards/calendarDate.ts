@@ -3,7 +3,7 @@ import { addMonths as addLocalMonths } from 'date-fns/addMonths';
 /** A day with no time or zone, as `YYYY-MM-DD`. Two of them compare correctly as text. */
 export type CalendarDate = string;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** Days since 1970-01-01. Counted in UTC, where every day is equally long. */
 export function toDayNumber(date: CalendarDate): number {

@@ -97,5 +97,5 @@ export function readingsOf(cell: string): DateReadings {
 
 export function isDate(cell: string): boolean {
   // An amount such as 12.50 can be read as a month and a year.
-  return !/^\d+[.,]\d+$/.test(cell) && Object.values(readingsOf(cell)).some(Boolean);
+  return !/^\d+[.,]\d\d?$/.test(cell) && Object.values(readingsOf(cell)).some(Boolean);
 }

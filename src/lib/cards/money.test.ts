@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { localWallet, sampleCard } from '../../../dev/accounts/localWallet';
 import { CURRENCIES, searchCurrencies } from './currencies';
 import { formatAmount, formatMoney, MAX_AMOUNT_MINOR, parseAmount, plainAmount } from './money';
 import { regionOf } from './region';
@@ -8,6 +9,7 @@ describe.each(['.', ','])('where the decimal mark is "%s"', (mark) => {
   test.each([
     ['3.45', 'USD', 345],
     ['3,45', 'USD', 345],
+    ['18.75', 'USD', 1875],
     ['2500', 'EUR', 250000],
     ['2.500,75', 'EUR', 250075],
     ['2,500.75', 'EUR', 250075],
@@ -30,6 +32,13 @@ describe.each(['.', ','])('where the decimal mark is "%s"', (mark) => {
     ['9999999999.99', 'USD', MAX_AMOUNT_MINOR],
   ])('%s in %s is %i', (text, currency, minor) => {
     expect(parseAmount(text, currency, mark)).toEqual({ minor });
+  });
+
+  test.each(['3.45', '3,45'])('spending %s from 20.00 leaves 16.55', async (typed) => {
+    const wallet = await localWallet();
+    await wallet.addCard(sampleCard({ balanceMinor: 2000 }));
+    await wallet.spend(wallet.snapshot.cards[0].id, parseAmount(typed, 'USD', mark).minor);
+    expect(formatAmount(wallet.snapshot.cards[0].balanceMinor, 'USD')).toBe('16.55');
   });
 
   test.each([

@@ -26,7 +26,7 @@ export function currencySymbol(currency: string): string {
   if (symbol === undefined) {
     symbol = new Intl.NumberFormat('en', { style: 'currency', currency })
       .format(0)
-      .replace(/\s*[\d.]+\s*/, '');
+      .replace(/\s*\d[\d.]*\s*/, '');
     symbols.set(currency, symbol);
   }
   return symbol;
@@ -51,8 +51,11 @@ function toAscii(text: string): string {
 // Groups of three, or of two before the last as in India, then decimals after a different mark.
 const GROUPED = /^([1-9]\d{0,2}([ .,])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
 const UNGROUPED = /^(\d*)()(?:[.,](\d*))?$/;
-// "1.234" fits both of the above.
-const EITHER = /^[1-9]\d{0,2}([.,])\d{3}$/;
+
+/** The mark in a figure such as "1.234", which can be one and a bit or more than a thousand. */
+export function loneMarkIn(figure: string): DecimalMark | undefined {
+  return /^[1-9]\d{0,2}([.,])\d{3}$/.exec(figure)?.[1] as DecimalMark | undefined;
+}
 
 /**
  * Reads an amount as people type it, into minor units. Either mark can start the decimals; `decimalMark` only
@@ -63,7 +66,7 @@ export function parseAmount(input: string, currency: string, decimalMark: Decima
   const text = toAscii(input.replace(currency, ' ').replace(currencySymbol(currency), ' ')).trim();
   if (/^[-−]/.test(text)) return { error: 'An amount cannot be negative.' };
 
-  const loneMark = EITHER.exec(text)?.[1];
+  const loneMark = loneMarkIn(text);
   if (digits === 3 && loneMark === ',' && decimalMark === '.') {
     return { error: `Write ${text} as ${text.replace(',', '.')} or ${text.replace(',', '')}.` };
   }

@@ -80,11 +80,18 @@ test.each([
   ['altered content', flipped('content'), 'damaged'],
   ['an altered salt', flipped('salt'), 'damaged'],
   ['content that is not base64', altered({ content: 'a b!' }), 'damaged'],
+  ['a salt of padding', altered({ salt: '====', saltCopy: '====' }), 'damaged'],
+  ['its start missing', JSON.stringify(frozen, null, 2).slice(2), 'damaged'],
   ['its end missing', altered().slice(0, 300), 'damaged'],
   ['a newer format', JSON.stringify({ kind: frozen.kind, format: 2 }), 'newer version'],
   ['another app’s JSON', '{"cards": []}', 'not a Spendby backup'],
 ])('a file with %s is named for what it is', async (_, text, message) => {
   await expect(read(text)).rejects.toThrow(message);
+});
+
+test('a backup with a byte that is not text is called damaged', async () => {
+  const bytes = toUtf8(altered()).fill(0xff, 400, 401);
+  await expect(readAnyFile(bytes, regionOf('en-US'), PASSPHRASE)).rejects.toThrow('backup is damaged');
 });
 
 test('a backup too large to restore is not made', async () => {

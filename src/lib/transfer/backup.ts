@@ -18,7 +18,7 @@ const CHECK_PLACE = associatedData('backup-check');
 const CONTENT_PLACE = associatedData('backup');
 
 // Zod's own rule keeps a place to go back to for every four characters, too many for a large backup.
-const base64 = z.string().refine((text) => text.length % 4 === 0 && !/[^A-Za-z0-9+/=]/.test(text));
+const base64 = z.string().refine((text) => text.length % 4 === 0 && !/[^A-Za-z0-9+/=]|=[^=]|===/.test(text));
 const labelShape = z.object({ kind: z.literal(KIND), format: z.int() });
 const sealedShape = z
   .object({ format: z.literal(FORMAT), salt: base64, check: base64, content: base64, saltCopy: base64 })
@@ -59,9 +59,9 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** The backup in a JSON file, or null when the text is not JSON. */
+/** The backup in a file, or null when the text is neither JSON nor what is left of a backup. */
 export function findBackup(text: string): SealedBackup | null {
-  if (!/^\s*(\[\s*)?\{\s*("|\}|$)/.test(text)) return null;
+  if (!/^\s*(\[\s*)?\{\s*("|\}|$)/.test(text) && !text.includes(`: "${KIND}",`)) return null;
   const json = parseJson(text);
   const label = labelShape.safeParse(json).data;
   if (!label && !text.includes(KIND) && !text.includes('"saltCopy"')) {

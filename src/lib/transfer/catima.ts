@@ -1,4 +1,4 @@
-import { fromDayNumber, localDateOf, type CalendarDate } from '../cards/calendarDate';
+import { DAY_MS, fromDayNumber, localDateOf, type CalendarDate } from '../cards/calendarDate';
 import { UserError } from '../userError';
 import { filledCells, type CsvRow } from './csv';
 import { checkCardCount } from './files';
@@ -9,7 +9,6 @@ import { currencyNamed } from './sheet/currencySigns';
 import { checkAlignment, tableOf, type Grid, type Table } from './sheet/table';
 
 const NEWEST_VERSION = 2;
-const DAY_MS = 86_400_000;
 
 const namesIn = (cells: string[]): string[] => cells.map((cell) => cell.trim().toLowerCase());
 

@@ -16,14 +16,20 @@ const MOST_ROWS = 2 ** 20;
 const NEEDS_GUARD = /^(?:'*[=+\-@＝＋－＠]|'+\d[\d ]*$)/;
 const GUARD = /^'(?='*(?:[=+\-@＝＋－＠]|\d[\d ]*$))/;
 
+// A spreadsheet that expects semicolons starts a cell after each one and on each line, whatever the quotation marks.
+// There a dash is mostly a bullet, so it counts only before a call.
+const INNER_FORMULA = `(?=['" ]*(?:=|[+@-][^;\t\r\n]*(?:\\w\\(|\\|)))`;
+const NEEDS_INNER_GUARD = new RegExp(`([;\t\r\n])${INNER_FORMULA}`, 'g');
+const INNER_GUARD = new RegExp(`([;\t\r\n])'${INNER_FORMULA}`, 'g');
+
 /** Puts an apostrophe before text that a spreadsheet would run as a formula. */
 export function guarded(text: string): string {
-  return NEEDS_GUARD.test(text) ? `'${text}` : text;
+  return (NEEDS_GUARD.test(text) ? `'${text}` : text).replace(NEEDS_INNER_GUARD, "$1'");
 }
 
 /** Undoes `guarded`, and the two ways in which people keep a number as text: '0042 and ="0042". */
 export function unguarded(cell: string): string {
-  return /^="([^"]*)"$/.exec(cell)?.[1] ?? cell.replace(GUARD, '');
+  return /^="([^"]*)"$/.exec(cell)?.[1] ?? cell.replace(GUARD, '').replace(INNER_GUARD, '$1');
 }
 
 export function writeCsv(rows: string[][]): string {

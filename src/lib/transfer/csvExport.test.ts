@@ -47,6 +47,20 @@ test('a number that a spreadsheet damaged in our own file is refused', async () 
   });
 });
 
+test('our own file is doubted like any other once a spreadsheet has saved it', async () => {
+  const resaved = (await csvOf({ pin: '0042' })).replace('0042,50.00', '42,50');
+  expect((await readAnyFile(toUtf8(resaved), REGIONS[0])).problems).toMatchObject([
+    { row: 2, message: expect.stringContaining('dropped zeros') },
+  ]);
+});
+
+test('a spreadsheet that splits at semicolons and line ends finds no formula either', async () => {
+  const notes = "a;=1+1;'=2\n@SUM(A1)\n- socks (blue)";
+  const text = await csvOf({ notes });
+  expect(text).toContain("a;'=1+1;''=2\n'@SUM(A1)\n- socks (blue)");
+  expect((await readAnyFile(toUtf8(text), REGIONS[1])).cards).toMatchObject([{ notes }]);
+});
+
 test('any wallet holds no formula, and reads back exactly in any region', async () => {
   const columnsOf = (card) => [
     card.retailer,

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../cards/calendarDate';
+import { isCalendarDate, type CalendarDate } from '../cards/calendarDate';
 import type { Card } from '../cards/card';
 import { plainAmount } from '../cards/money';
 import { numberOf } from '../cards/numbers';
@@ -29,6 +29,16 @@ function cellsOf(card: Card): string[] {
     card.status,
     card.notes,
   ].map((text) => guarded(text ?? ''));
+}
+
+/** A spreadsheet that saves the file again gives itself away by how it writes balances and dates. */
+export function isAsExported(cells: string[]): boolean {
+  const [, , , balance, currency = '', expiresOn] = cells;
+  return (
+    cells.length === CSV_COLUMNS.length &&
+    (!balance || balance === plainAmount(Number(balance.replace('.', '')), currency)) &&
+    (!expiresOn || isCalendarDate(expiresOn))
+  );
 }
 
 export function csvFile(cards: readonly Card[], today: CalendarDate): OutgoingFile {

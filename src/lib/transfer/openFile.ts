@@ -1,5 +1,6 @@
 import { UserError } from '../userError';
 import { findBackup, type SealedBackup } from './backup';
+import { DamagedBackupError } from './backupContent';
 import { findCatimaTable, readCatima } from './catima';
 import { checkFileSize } from './files';
 import type { Defaults, Reading } from './reading';
@@ -10,6 +11,7 @@ import { isZip, unzipCatima } from './zip';
 export type TableFile = { kind: 'sheet' | 'catima'; table: Table };
 export type OpenedFile = TableFile | { kind: 'backup'; sealed: SealedBackup };
 
+const OPENING_BRACE = 0x7b;
 const OVERLONG_LINE = /^.{100000}/m;
 const NOT_UTF8 =
   'This file is not UTF-8 text. In your spreadsheet, save it as “CSV UTF-8” and choose that file.';
@@ -18,7 +20,7 @@ function textOf(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new UserError(NOT_UTF8);
+    throw bytes[0] === OPENING_BRACE ? new DamagedBackupError() : new UserError(NOT_UTF8);
   }
 }
 

@@ -1,5 +1,5 @@
 import { currencyOf } from '../../cards/currencies';
-import { parseAmount } from '../../cards/money';
+import { loneMarkIn, parseAmount } from '../../cards/money';
 import type { DecimalMark, Region } from '../../cards/region';
 import { UserError } from '../../userError';
 import { quoted, type Caution } from '../reading';
@@ -15,20 +15,29 @@ const DIGIT = '\\d\\u0660-\\u0669\\u06f0-\\u06f9\\u0966-\\u096f\\uff10-\\uff19';
 const SIGNED = new RegExp(
   `^([^${DIGIT}]*?)((?:\\B[.,])?[${DIGIT}](?:.*[${DIGIT}])?)(?:[.,][-–—]*)?([^${DIGIT}]*)$`,
 );
-// One and a bit, or more than a thousand.
-const EITHER = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const MINUS = /[-−–]/g;
 
 const otherMark = (mark: DecimalMark): DecimalMark => (mark === '.' ? ',' : '.');
+const isKnown = (sign: string): boolean => !sign || currenciesFor(sign).length > 0;
 
 /** Parts "€ 25,-", "12€50" or "$18.50 CAD" into the figure and whatever stands around it. */
-function partsOf(cell: string): { figure: string; sign: string } | null {
+function partsOf(cell: string): { figure: string; sign: string; negative: boolean } | null {
   if (cell.length > LONGEST_AMOUNT) return null;
   const usual = cell
     .replace(/^(\d+) ?€ ?(\d\d)$/, '$1,$2€')
     // A spreadsheet's accounting format writes zero as a dash.
     .replace(/^([$€£]) *-$|^- *([$€£])$/, '0 $1$2');
   const [, before, figure, after] = SIGNED.exec(usual) ?? [];
-  return figure ? { figure, sign: `${before} ${after}`.trim() } : null;
+  if (!figure) return null;
+  const around = `${before} ${after}`;
+  const sign = around.replace(/^\((.*)\)$/, '$1').replace(MINUS, '');
+  return { figure, sign: sign.trim(), negative: sign !== around };
+}
+
+/** Whether the cell could be what a card holds. */
+export function isAmount(cell: string): boolean {
+  const parts = partsOf(cell);
+  return parts !== null && /^(?!\d{7})[\d ,.']{1,10}$/.test(parts.figure) && isKnown(parts.sign);
 }
 
 function decimalMarkIn(figure: string): DecimalMark[] {
@@ -43,7 +52,7 @@ export function minorUnitsOf(figure: string, currency: string, mark: DecimalMark
   const isFloat = /^\d([.,]\d+)?E[+-]?\d\d?$|^\d+[.,]\d{10,}$/i.test(figure);
   const { minor, error } = isFloat
     ? parseAmount(String(Number(Number(figure.replace(',', '.')).toFixed(9))), currency)
-    : parseAmount(EITHER.test(figure) ? figure.replace(otherMark(mark), '') : figure, currency, mark);
+    : parseAmount(loneMarkIn(figure) ? figure.replace(otherMark(mark), '') : figure, currency, mark);
   if (error !== undefined) throw new UserError(`The balance ${quoted(figure)} cannot be read. ${error}`);
   return minor;
 }
@@ -62,7 +71,7 @@ export function moneyReader(
   const usual = separator === ';' ? ',' : '.';
 
   function markFor(figure: string, currency: string, ask: Ask): DecimalMark {
-    const lone = EITHER.exec(figure)?.[1] as DecimalMark | undefined;
+    const lone = loneMarkIn(figure);
     const { digits } = currencyOf(currency);
     if (!lone) return usual;
     if (shown[0] && shown.length === 1) return shown[0];
@@ -86,10 +95,7 @@ export function moneyReader(
     if (isBlank(cell)) return { balanceMinor: null, currency: likely };
 
     const parts = partsOf(cell);
-    if (parts && /[-−–]|^\(.*\)$/.test(cell.startsWith('(') ? cell : parts.sign)) {
-      throw new UserError(`The balance ${quoted(cell)} is negative.`);
-    }
-    if (!parts || (parts.sign && currenciesFor(parts.sign).length === 0)) {
+    if (!parts || !isKnown(parts.sign)) {
       throw new UserError(`The balance ${quoted(cell)} is not an amount. Write a number, or leave it empty.`);
     }
     const currency = parts.sign ? currencyNamed(parts.sign, likely) : likely;
@@ -99,9 +105,9 @@ export function moneyReader(
     if (!parts.sign && !unsigned && signed.length > 0 && !signed.includes(currency)) {
       caution(`Unlike other rows it names no currency, so its balance is taken as ${currency}.`);
     }
-    return {
-      balanceMinor: minorUnitsOf(parts.figure, currency, markFor(parts.figure, currency, ask)),
-      currency,
-    };
+    const balanceMinor = minorUnitsOf(parts.figure, currency, markFor(parts.figure, currency, ask));
+    // Subtracting down to nothing can leave "-0.00" or -3.55E-15 in a spreadsheet.
+    if (parts.negative && balanceMinor > 0) throw new UserError(`The balance ${quoted(cell)} is negative.`);
+    return { balanceMinor, currency };
   };
 }

@@ -10,7 +10,7 @@ export function compact(text: string): string {
 }
 
 const NOTHING =
-  /^([-–—?/]*|n\/[acd]|n\.? ?a\.?|k\. ?a\.|null|none|no pin|unknown|tb[cd]|keine?r?|ohne|unbekannt|aucune?|sans|néant|inconnue?|ningun[oa]|desconocid[oa])$/i;
+  /^([-–—?/]*|n\/[acd]|n\.? ?a\.?|k\. ?a\.|null|none|(no|kein|ohne|sans|sin) (pin|date|datum|fecha)|unknown|tb[cd]|keine?r?|ohne|unbekannt|aucune?|sans|néant|inconnue?|ningun[oa]|desconocid[oa])$/i;
 
 /** Empty, or what people write to say so. */
 export function isBlank(cell: string): boolean {
@@ -35,18 +35,6 @@ export function identifierOf(cell: string, what: string): string {
   return cell;
 }
 
-/** Takes off the grouping and the ".00" that a spreadsheet adds, and points out what else it may have done. */
-export function unformatted(cell: string, what: string, caution: Caution): string {
-  const whole = /^(\d+(?=[.,])|[1-9]\d{0,2}(?:[.,]\d{3})+)([.,]00?)?$/.exec(cell)?.[1];
-  const code = whole?.replace(/\D/g, '') ?? cell;
-  if (/^[1-9]\d{11}(?!000)\d{3}0{3,}$/.test(code)) {
-    caution(`A spreadsheet may have turned the end of the ${what} into zeros. Compare it with the card.`);
-  } else if (whole || /^\d+[.,]\d\d?$/.test(cell)) {
-    caution(`The ${what} ${quoted(cell)} is written like an amount. Compare it with the card.`);
-  }
-  return code;
-}
-
 const FORMATS: [BarcodeFormat, RegExp][] = [
   ['CODE128', /^(code)?128[abc]?$/],
   ['QR', /^(code|codigo)?qr(code)?$/],
@@ -66,10 +54,13 @@ export function barcodeFormatOf(cell: string, caution: Caution): BarcodeFormat {
   return format ?? 'NONE';
 }
 
-const STATUSES: [CardStatus, RegExp][] = [
+type StatedStatus = CardStatus | 'expired';
+
+const STATUSES: [StatedStatus, RegExp][] = [
+  ['expired', /^(expire[de]?|abgelaufen|verfallen|perimee?|caducad[ao]|vencid[ao])$/],
   [
     'active',
-    /^(active?|valid|open|new|unused|notused|inuse|available|ok|expired|part.*|aktiv|gultig|offen|neu|un(be|ge)nutzt|abgelaufen|teil.*|actif|valable|valide|neu(f|ve)|encours|nonutilisee?|expiree?|activ[ao]|valid[ao]|vigente|disponible|nuev[ao]|sinusar|parcial.*|caducad[ao]|vencid[ao])$/,
+    /^(active?|valid|open|new|unused|notused|inuse|available|ok|part.*|aktiv|gultig|offen|neu|un(be|ge)nutzt|teil.*|actif|valable|valide|neu(f|ve)|encours|nonutilisee?|activ[ao]|valid[ao]|vigente|disponible|nuev[ao]|sinusar|parcial.*)$/,
   ],
   [
     'empty',
@@ -81,9 +72,10 @@ const YES = /^(yes|y|x|true|1|ja|j|wahr|oui|vrai|si|verdadero|[✓✔✅]\ufe0f?
 const NO = /^(no|n|false|0|nein|falsch|non|faux|falso)$/;
 
 /** Under a header such as "Used" or "Archived", a yes or a tick means what the header says. */
-export function statusIn(cell: string, header: string, caution: Caution): CardStatus {
+export function statusIn(cell: string, header: string, caution: Caution): StatedStatus {
   if (isBlank(cell)) return 'active';
-  const named = (word: string): CardStatus | undefined => STATUSES.find(([, words]) => words.test(word))?.[0];
+  const named = (word: string): StatedStatus | undefined =>
+    STATUSES.find(([, words]) => words.test(word))?.[0];
   const word = compact(cell);
   const ticked = YES.test(word) || NO.test(word) ? named(compact(header)) : undefined;
   if (ticked && NO.test(word)) return ticked === 'active' ? 'archived' : 'active';

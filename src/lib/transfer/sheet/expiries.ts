@@ -2,7 +2,7 @@ import type { CalendarDate } from '../../cards/calendarDate';
 import type { CardDetails } from '../../cards/card';
 import { readingsOf } from '../../cards/dateSpellings';
 import { formatDate } from '../../cards/dateText';
-import type { DateOrder } from '../../cards/region';
+import type { DateOrder, Region } from '../../cards/region';
 import { UserError } from '../../userError';
 import { quoted } from '../reading';
 import { compact, isBlank } from './cells';
@@ -12,7 +12,7 @@ type Expiry = Pick<CardDetails, 'expiresOn' | 'neverExpires'>;
 type Candidate = { order: DateOrder; date: CalendarDate };
 
 const NEVER =
-  /^(never(expires)?|none|no|no(exp|expiry|expiration)(date)?|does(not|nt)expire|unlimited|indefinite(ly)?|forever|lifetime|∞|nie(mals)?|keine?s?|(kein|ohne)(ablauf|verfalls?)(datum)?|(unbegrenzt|unbefristet)(gultig)?|jamais|aucune?|illimitee?|(sans|pasde?|aucune)(dated?)?(expiration|limite)|nexpire(pas|jamais)|nunca|ninguna|no(caduca|vence|expira)|sin(fechade)?(caducidad|vencimiento|limite)|ilimitad[ao]|indefinid[ao])$/;
+  /^(never(expires)?|none|no|no(exp|expiry|expiration|end|limit)(date)?|does(not|nt)expire|unlimited|indefinite(ly)?|forever|lifetime|∞|nie(mals)?|keine?s?|(kein|ohne)(ablauf|verfalls?)(datum)?|(unbegrenzt|unbefristet)(gultig)?|lauftni(e|cht)ab|verfalltni(e|cht)|jamais|aucune?|illimitee?|(sans|pasde?|aucune)(dated?)?(expiration|limite)|nexpire(pas|jamais)|nunca|ninguna|no(caduca|vence|expira)|sin(fechade)?(caducidad|vencimiento|limite)|ilimitad[ao]|indefinid[ao])$/;
 
 const HEADER_PATTERNS: [DateOrder, RegExp][] = [
   ['dmy', /\b(dd?|tt)\W?mm?\W?[yja]{2}|\bjj\W?mm\W?aa/i],
@@ -21,8 +21,13 @@ const HEADER_PATTERNS: [DateOrder, RegExp][] = [
 ];
 
 /** The days that a cell can mean, the likeliest first. */
-function candidatesFor(cell: string, regionOrder: DateOrder, namedOrder?: DateOrder): Candidate[] {
-  const readings = readingsOf(cell);
+function candidatesFor(
+  cell: string,
+  { dateOrder: regionOrder, decimalMark }: Region,
+  namedOrder?: DateOrder,
+): Candidate[] {
+  // Where spreadsheets write a month as "Dez 27", no day follows its month. In English that is a day without a year.
+  const readings = readingsOf(decimalMark === ',' ? cell.replace(/^([^\d\s]+) (\d\d)$/, '$1-$2') : cell);
   const dotted = /\d\. ?\d+\./.test(cell);
   const unusual = new Set<DateOrder>();
   // Wherever points are the custom the day comes first, and a short year hardly ever leads unless hyphens follow.
@@ -37,12 +42,12 @@ function candidatesFor(cell: string, regionOrder: DateOrder, namedOrder?: DateOr
 }
 
 /** Reads the cells of an expiry column. The column as a whole settles day and month order; failing that, the user does. */
-export function expiryReader(column: ColumnText, regionOrder: DateOrder): (cell: string, ask: Ask) => Expiry {
+export function expiryReader(column: ColumnText, region: Region): (cell: string, ask: Ask) => Expiry {
   const named = HEADER_PATTERNS.find(([, pattern]) => pattern.test(column.header))?.[0];
   const cells = [...new Set(column.cells)];
   const monthFirst = cells.map(readingsOf).some(({ dmy, mdy }) => mdy && !dmy);
   const candidatesOf = new Map(
-    cells.map((cell) => [cell, candidatesFor(cell, regionOrder, named ?? (monthFirst ? 'mdy' : undefined))]),
+    cells.map((cell) => [cell, candidatesFor(cell, region, named ?? (monthFirst ? 'mdy' : undefined))]),
   );
   const dated = [...candidatesOf.values()].filter((candidates) => candidates.length > 0);
   const suitsAll = (order: DateOrder): boolean =>

@@ -1,12 +1,13 @@
 import { filledCells, type CsvRow } from '../csv';
+import { isAmount } from './amounts';
 import { isBlank } from './cells';
 import { currenciesFor } from './currencySigns';
-import { isTotalLabel, type Role } from './headerWords';
+import { isTotalLabel, type Role, type TextOf } from './headerWords';
 
 const UNIT = /^([([].*[)\]]|[dmytja]{1,4}([./-][dmytja]{1,4}){1,2}|text|date)$/i;
 
 /** Total is also a retailer, so a row with a number goes only if that counts or adds up the numbers above it. */
-export function withoutTotals(rows: CsvRow[], cellsOf: (row: CsvRow) => (role: Role) => string): CsvRow[] {
+export function withoutTotals(rows: CsvRow[], cellsOf: (row: CsvRow) => TextOf): CsvRow[] {
   const above = { count: 0, sum: 0, namedTotal: false };
   return rows.filter((row) => {
     const cell = cellsOf(row);
@@ -14,13 +15,13 @@ export function withoutTotals(rows: CsvRow[], cellsOf: (row: CsvRow) => (role: R
     const code = isFree('cardNumber') ? 'barcodeValue' : 'cardNumber';
     const number = Number(cell(code));
     const tallies = !above.namedTotal && (number === above.count || Math.abs(number / above.sum - 1) < 1e-14);
-    if (
-      isFree('retailer') &&
-      isFree('expiresOn') &&
-      (isFree(code) || tallies) &&
-      row.cells.some(isTotalLabel)
-    )
-      return false;
+    const isLabelled = (isFree(code) || tallies) && row.cells.some(isTotalLabel);
+    const isBareSum =
+      row === rows.at(-1) &&
+      above.count > 0 &&
+      isFree(code) &&
+      filledCells(row.cells).every((text) => isAmount(text.trim()));
+    if (isFree('retailer') && isFree('expiresOn') && (isLabelled || isBareSum)) return false;
     above.count++;
     above.sum += number || 0;
     above.namedTotal ||= isTotalLabel(cell('retailer'));

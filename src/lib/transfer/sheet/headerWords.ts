@@ -17,6 +17,9 @@ export const ROLE_NAMES = {
 /** What a column holds. */
 export type Role = keyof typeof ROLE_NAMES;
 
+/** A row's text in the column that has a role, or an empty text without such a column. */
+export type TextOf = (role: Role) => string;
+
 /** Of several columns that claim a role, the lowest rank gets it. */
 export type Claim = { role: Role; rank: number };
 
@@ -30,13 +33,15 @@ const NUMBER = '(number|num|no|nr|nbr|n|nummer|numero|nro)';
 const CODE = '(code|codigo)';
 const NAME = '(name|nom|nombre)';
 const SHOP =
-  '(retailer|store|shop|merchant|brand|vendor|company|business|issuer|restaurant|geschae?ft|laden|hae?ndler|anbieter|firma|marke|aussteller|unternehmen|magasin|enseigne|boutique|commercant|commerce|marchand|marque|tienda|comercio|comerciante|establecimiento|marca|empresa|negocio|minorista)s?';
+  '(retailer|store|shop|merchant|brand|vendor|company|business|issuer|provider|seller|restaurant|geschae?ft|laden|hae?ndler|anbieter|firma|marke|aussteller|unternehmen|magasin|enseigne|boutique|commercant|commerce|marchand|marque|emetteur|fournisseur|tienda|comercio|comerciante|establecimiento|marca|empresa|negocio|minorista|emisor|proveedor)s?';
 const LEFT =
-  '(remaining|remainder|left|current|available|unused|rest|verbleibend|aktuell|ue?brig|restante?|actuel|actual|disponible)(e[sr]?|o)?';
+  '(still|noch)?(remaining|remainder|left(over|tospend)?|current|available|unused|unspent|rest(edepenser)?|verbleibend|aktuell|ue?brig|verfue?gbar|nochoffen|restante?|actuel|actual|disponible|quedan?)(e[sr]?|o)?';
+const LATEST = '(new|now|end|ending|closing|final|neue?s?|nouveau|nuevo)';
 const BALANCE = '(balance|bal|guthaben|saldo|solde|kontostand)';
 const AMOUNT =
   '(amount|amt|value|worth|denomination|credit|betrag|wert|montant|valeur|importe|valor|monto|cantidad|credito)';
-const FIRST = '(initiale?|original|starting|start|opening|face|purchase|anfangs|nenn|inicial|origine)';
+const FIRST =
+  '(initiale?|original|starting|start|beginning|opening|face|purchase|anfangs|nenn|inicial|origine)';
 const DATE = '(date|datum|fecha)';
 const EXPIRY =
   '(exp|expiry|expires?|expiration|expiring|(valid|good)(until|till?|thru|through|to)|validity|(use|spend|redeem)(by|before)|bestbefore|deadline|ablauf|verfalls?|verfae?llt|lae?uftab|(gue?ltig|einlosbar|einzulosen)bis|gue?ltigkeits?|(valable|valide)jusqu|(fin|limite)?validite|echeance|utiliseravant|limite(utilisation)?|caducidad|caduca|vencimiento|vence|expiracion|expira|valid[ao]hasta|validez|vigencia)';
@@ -77,6 +82,7 @@ const WHOLE_NAMES: [Role, number, RegExp][] = [
   // Beside a card number, a code is what goes with it.
   ['pin', RANK.last, whole(`${CODE}|password|passwort`)],
   ['balance', RANK.best, whole(`${LEFT}(${BALANCE}|${AMOUNT})?|(${BALANCE}|${AMOUNT})${LEFT}`)],
+  ['balance', RANK.best, whole(`${LATEST}${BALANCE}|${BALANCE}${LATEST}`)],
   ['balance', RANK.plain, whole(BALANCE)],
   ['balance', RANK.vague, whole(AMOUNT)],
   [
@@ -101,7 +107,7 @@ const WHOLE_NAMES: [Role, number, RegExp][] = [
 
 // For longer names, such as "Balance as of May". The first that fits counts.
 const PARTS: [Role, number, RegExp][] = [
-  ['expiresOn', RANK.partial, /expir|validuntil|ablauf|gultigbis|validite|caduc|vencim/],
+  ['expiresOn', RANK.partial, /expir|^exp(mo|y)|validuntil|ablauf|gultigbis|validite|caduc|vencim/],
   ['balance', RANK.last, new RegExp(`${FIRST}.*(balance|guthaben)|(saldo|solde).*${FIRST}`)],
   ['balance', RANK.partial, /balance|remaining|guthaben|saldo|solde/],
   [
@@ -115,10 +121,10 @@ const PARTS: [Role, number, RegExp][] = [
   ['retailer', RANK.partial, new RegExp(`^${SHOP}(or|oder|ou|o)?(${SHOP}|website|site)$`)],
 ];
 
-// Columns about something else, or in a unit that is not money.
-const OTHER_MATTERS =
-  /days|tage|jours|dias|phone|telefon|url|link|check|updated|last4|cent(s|imes|imos|avos)?$|minor|pence|points|punkte|puntos|expired$/;
-const NOT_MAJOR_UNITS = /\b(cents?|centimes|centimos|centavos|pence|minor|points|punkte|puntos)\b/;
+const OTHER_MATTERS = /days|tage|jours|dias|phone|telefon|url|link|check|updated|last4|expired$/;
+const OTHER_FIGURES =
+  /cost|price|paid|fee|discount|qty|quantity|year|month|order|id$|preis|bezahlt|anzahl|jahr|prix|paye|quantite|annee|precio|pagado|^ano$/;
+const SMALL_UNITS = /(\bcent|cent(s|imes|imos|avos)|minor(units)?|pence|points|punkte|puntos)(?![a-z])/;
 const SPENDING = new RegExp(`(^|${AMOUNT})${USED}`);
 const TOTAL =
   /^((grand|sub|sous)?total(es|s)?|totaux|sum|(gesamt|zwischen)?summe|(ins)?gesamt|somme|suma)(general|total|value|balance|remaining|amount|cards|betrag|wert|guthaben)?$/;
@@ -138,9 +144,16 @@ function claimsAmong(names: [Role, number, RegExp][], name: string): Claim[] {
   return names.filter(([, , pattern]) => pattern.test(name)).map(([role, rank]) => ({ role, rank }));
 }
 
+export function namesSmallUnits(header: string): boolean {
+  return SMALL_UNITS.test(folded(header));
+}
+
 /** The roles that a column of this name could have. */
 export function claimsOf(header: string): Claim[] {
-  if (NOT_MAJOR_UNITS.test(folded(header))) return [];
+  if (namesSmallUnits(header)) return [];
+  // Brackets mostly hold a remark, but in "Balance (original)" they hold part of the name.
+  const inFull = header.includes('(') ? claimsAmong(WHOLE_NAMES, bareName(header.replace('(', ' '))) : [];
+  if (inFull.length > 0) return inFull;
   const name = bareName(header);
   const claims = claimsAmong(WHOLE_NAMES, name);
   if (claims.length > 0 || OTHER_MATTERS.test(name) || SPENDING.test(name)) return claims;
@@ -161,6 +174,12 @@ export function namesCardColumns(cells: string[]): boolean {
 
 export function namesSpending(header: string): boolean {
   return SPENDING.test(bareName(header));
+}
+
+/** A name such as "Price paid" or "Days left", whose figures are not what the card holds. */
+export function namesOtherFigures(header: string): boolean {
+  const name = bareName(header);
+  return OTHER_MATTERS.test(name) || OTHER_FIGURES.test(name);
 }
 
 export function isTotalLabel(cell: string): boolean {

@@ -37,6 +37,8 @@ describe('the table', () => {
     ['spaces after the separators', CLEAN.replaceAll(',', ', ')],
     ['decomposed accents and no-break spaces', CLEAN.normalize('NFD').replaceAll(' ', '\u00a0')],
     ['a title, empty rows and a total', `My cards, 2027\n\n${CLEAN}\n,,,,,\nTotal,,,23.50,,`],
+    ['a sum without a label', `${CLEAN}\n,,,$23.50,,`],
+    ['a line saved as one cell', CLEAN.replace(/Books.*/, '"$&"')],
     ['a total that also sums the numbers', `${CLEAN}\nSumme,123456,42,23.50,,`],
     ['units and a repeated header', `${HEADER}\n,,,$,YYYY-MM-DD,\n${BODY}\n${HEADER}`],
     ['numbers kept as text', CLEAN.replace('00123456', '="00123456"').replace('0042', "'0042")],
@@ -52,6 +54,15 @@ describe('the table', () => {
     ['#,Card,Code\n1,Forever 21,AQ12-BX99', { retailer: 'Forever 21', cardNumber: 'AQ12-BX99', pin: null }],
     ['Name,Store,Card\nAnn,Total,12345', { retailer: 'Total', cardNumber: '12345' }],
     ['Store,Code,Amount,Remaining\nSpa,7788,50,20', { balanceMinor: 2000 }],
+    ...['Left to spend', 'noch offen', 'Reste à dépenser', 'Queda', 'New balance'].map((left) => [
+      `Store,Code,Balance,${left}\nSpa,7788,50,20`,
+      { balanceMinor: 2000 },
+    ]),
+    ['Store,Code,Balance (original),Amount (current)\nSpa,7788,50,20', { balanceMinor: 2000 }],
+    ['Store,Code,Value,Price paid,Days left\nSpa,7788,50,45,12', { balanceMinor: 5000 }],
+    ['Store,Code,Value,Notes\nSpa,7788,"12,50"', { balanceMinor: 1250 }],
+    ['Minorista,Código,PIN\nSpa,7788,123', { retailer: 'Spa', pin: '123' }],
+    ['Store,Code,Expiry,Status\nSpa,7788,2020-03-31,Expired', { status: 'active' }],
     ['All in EUR\nStore,Code,Amount\nSpa,7788,50', { currency: 'EUR' }],
     ['Store,Code,Wert in CHF\nSpa,7788,50', { currency: 'CHF' }],
     ['Store,Code,Used\nSpa,7788,yes', { status: 'empty' }],
@@ -67,7 +78,8 @@ describe('the table', () => {
     ['Spa,6.03628E+18,,5,,', 'damaged by a spreadsheet'],
     ['Spa,#REF!,,5,,', 'spreadsheet error'],
     ['Spa,7788,12345678901234567,5,,', 'at most 16'],
-    ['Spa,7788,,18,50,,', 'more cells'],
+    ['Spa,7788,,18,50,,', 'split at its comma'],
+    ['Spa,7788,,5,,from Ann, with love', 'more cells'],
     ['BOOKS,ab 1234,,5,,', 'same card as in row 3'],
     ['Shop,Value,Code\nSpa,5,7788', 'other columns starts here'],
   ])('the row %j is named and the others are read', async (row, words) => {
@@ -76,7 +88,15 @@ describe('the table', () => {
 
   test.each([
     [column('Date', ['2028-03-31']), null, 'If it holds the expiry'],
-    [column('Balance (cents)', ['500']), null, 'If it holds the balance'],
+    [column('Balance (cents)', ['500']), null, 'counts cents'],
+    [column('Loaded', ['5.00']), null, 'If it holds the balance'],
+    [column('Lasts', ['never', 'never', '12.2027']), null, 'If it holds the expiry'],
+    ['Store,Code,Value,Today\nSpa,7788,50,20', null, 'the balance that is left'],
+    ['Store,Code,Expiry,New expiry\nSpa,7788,2028-03-31,2028-01-31', null, 'column for Expiry'],
+    ['Store,Code,Amount,Notes\nSpa,7788,$1,250.00', 2, '“$1,250.00”, split at its comma'],
+    [column('PIN', ['4821', '912']), 3, 'dropped zeros'],
+    [column('PIN', ['42']), 2, 'dropped zeros'],
+    [column('Status', ['Expired']), 2, 'goes to Archived'],
     ['Store,Code,Balance,Balance\nSpa,7788,5,6', null, 'could also be the column for Balance'],
     ['Card #,Store,Code\n1,Spa,7788', null, 'Card number, which “Code” is taken for'],
     ['Store,Code,Amount,Spent\nSpa,7788,50,20', null, 'not taken off'],
@@ -92,6 +112,12 @@ describe('the table', () => {
     const text =
       'Store,Card #,Notes\nSpa,7000000000000001,\nZoo,7000000000000002,Total\nTotal,5001,\nTotal,5002,';
     expect(valuesOf(await read(text), 'retailer')).toEqual(['Spa', 'Zoo', 'Total', 'Total']);
+  });
+
+  test('16-digit numbers are doubted when every one of them ends in a zero', async () => {
+    const text = 'Store,Code\nSpa,6035718800421930\nZoo,6006491234567810';
+    expect((await read(text)).problems).toMatchObject([2, 3].map((row) => problem(row, 'into zeros', false)));
+    expect((await read(`${text}\nGym,6006491234567811`)).problems).toEqual([]);
   });
 
   test('a number formatted as an amount keeps only its digits', async () => {
@@ -155,6 +181,16 @@ describe('expiry dates', () => {
     expect([cards[0].expiresOn, questions]).toEqual([first, []]);
   });
 
+  test('“Dez 27” is a month where spreadsheets write it so', async () => {
+    const reading = await read(column('Gültig bis', ['Dez 27', 'Feb 28']), 'de-DE');
+    expect(valuesOf(reading, 'expiresOn')).toEqual(['2027-12-31', '2028-02-29']);
+  });
+
+  test('a month and a year in columns of their own are not dropped in silence', async () => {
+    const { problems } = await read('Store,Code,CVV,Value,Exp month,Exp year\nVisa,4111,123,5,3,2028');
+    expect(problems).toContainEqual(expect.objectContaining(problem(2, 'The expiry “3”')));
+  });
+
   test('an order that the column leaves open is asked for', async () => {
     const text = column('Expiry', ['01/02/2028', '05/05/2028', '03/04/2028']);
     expect((await read(text)).questions).toMatchObject([
@@ -179,6 +215,8 @@ describe('balances', () => {
     ['100 kr', 'sv-SE', 10_000, 'SEK'],
     ['18.499999999999996', 'en-US', 1850, 'USD'],
     ['$ -', 'en-US', 0, 'USD'],
+    ['-3.55271E-15', 'en-US', 0, 'USD'],
+    ['($0.00)', 'en-US', 0, 'USD'],
     ['n/a', 'en-US', null, 'USD'],
   ])('%s in %s', async (cell, locale, balanceMinor, currency) => {
     expect(await read(column('Balance', [cell]), locale)).toMatchObject({

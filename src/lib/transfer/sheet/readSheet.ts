@@ -1,10 +1,10 @@
-import { MAX_LENGTH, type CardInput } from '../../cards/cardRules';
 import { UserError } from '../../userError';
 import { unguarded, type CsvRow } from '../csv';
 import { checkCardCount } from '../files';
 import { identityOf } from '../preview';
 import {
   checkedCard,
+  quoted,
   readEach,
   type Answers,
   type Caution,
@@ -13,61 +13,36 @@ import {
   type Reading,
 } from '../reading';
 import { moneyReader } from './amounts';
-import {
-  barcodeFormatOf,
-  compact,
-  formatNamed,
-  identifierOf,
-  isBlank,
-  statusIn,
-  undamaged,
-  unformatted,
-} from './cells';
-import { doubtsAbout, guessRoles, missingColumn, type Roles } from './columns';
+import { compact, statusIn, undamaged } from './cells';
+import { codesReader } from './codes';
+import { guessRoles, missingColumn, type Roles } from './columns';
+import { doubtsAbout } from './doubts';
 import { expiryReader } from './expiries';
 import { withoutTotals } from './fillerRows';
-import type { Role } from './headerWords';
+import type { Role, TextOf } from './headerWords';
 import { questionnaire, type ColumnText } from './questions';
-import { checkAlignment, MisalignedRowError, type Table } from './table';
+import { checkAlignment, type Table } from './table';
 
 /** What the user has put right in the preview. */
 export type Corrections = Answers & { roles?: Roles; currency?: string };
 
-type Text = (role: Role) => string;
-type Codes = Pick<CardInput, 'cardNumber' | 'pin' | 'barcodeValue' | 'barcodeFormat'>;
-
 // What is left of accents after a program has read UTF-8 as something else and saved it again.
 const GARBLED = /\ufffd|Ã[\u00a1-\u00bfŸœ–„‰]|â€/;
+const SPLIT_AMOUNT = /^\D*\d+(\.\d{3})*,\d{1,3}(\.\d+)?\D{0,6}$/;
 
-function codesIn(cell: Text, header: Text, exact: boolean, caution: Caution): Codes {
-  function code(role: Role, what: string): string {
-    const text = identifierOf(cell(role), what);
-    if (exact) return text;
-    return isBlank(text) ? '' : unformatted(undamaged(text, what), what, caution);
-  }
-  const [cardNumber, pin, barcodeValue] = [
-    code('cardNumber', 'card number'),
-    code('pin', 'PIN'),
-    code('barcodeValue', 'barcode'),
-  ];
-  // Our export writes a lone barcode value in the number's place, and it can be longer than any number.
-  if (exact && [...cardNumber].length > MAX_LENGTH.cardNumber) return { pin, barcodeValue: cardNumber };
-  if (cell('barcodeFormat')) {
-    const barcodeFormat = barcodeFormatOf(cell('barcodeFormat'), caution);
-    return {
-      cardNumber,
-      pin,
-      barcodeFormat,
-      barcodeValue: barcodeValue || (barcodeFormat === 'NONE' ? null : cardNumber),
-    };
-  }
-  return { cardNumber, pin, barcodeValue, barcodeFormat: formatNamed(header('barcodeValue')) ?? 'CODE128' };
-}
-
-/** "18,50" without quotation marks, in a file separated by commas. */
-function hasSplitAmount({ headers, separator }: Table, { cells }: CsvRow, at: number): boolean {
+/** "18,50" without quotation marks, in a file separated by commas. Its end is one cell too many, or passes for a note. */
+function checkWholeAmount(
+  { headers, separator }: Table,
+  { cells }: CsvRow,
+  roles: Roles,
+  caution: Caution,
+): void {
+  const at = roles.indexOf('balance');
   const joined = cells.slice(at, at + 2).join(separator);
-  return at >= 0 && cells.length > headers.length && /^\D*\d+(\.\d{3})*,\d{1,3}(\.\d+)?\D*$/.test(joined);
+  if (at < 0 || cells[at]?.includes(',') || !SPLIT_AMOUNT.test(joined)) return;
+  const message = `The balance may be ${quoted(joined)}, split at its comma. If so, put quotation marks around it.`;
+  if (cells.length > headers.length) throw new UserError(message);
+  if (roles[at + 1] === 'notes') caution(message);
 }
 
 export async function readSheet(
@@ -80,39 +55,43 @@ export async function readSheet(
   if (missing) return { cards: [], problems: [missing], questions: [] };
 
   const cellsOf =
-    ({ cells }: CsvRow): Text =>
+    ({ cells }: CsvRow): TextOf =>
     (role) =>
       unguarded(cells[roles.indexOf(role)]?.trim() ?? '');
   const rows = table.exact ? table.rows : withoutTotals(table.rows, cellsOf);
   checkCardCount(rows.length);
-  const header: Text = (role) => table.headers[roles.indexOf(role)] ?? '';
+  const header: TextOf = (role) => table.headers[roles.indexOf(role)] ?? '';
   const column = (role: Role): ColumnText => ({
     header: header(role),
     cells: rows.map((row) => cellsOf(row)(role)),
   });
+  const codesIn = codesReader(column, table.exact);
   const moneyIn = moneyReader(column('balance'), table, { ...defaults, currency });
-  const expiryIn = expiryReader(column('expiresOn'), defaults.dateOrder);
+  const expiryIn = expiryReader(column('expiresOn'), defaults);
   const { questions, askAbout } = questionnaire(corrections);
   const firstRows = new Map<string, number>();
 
   function cardIn(row: CsvRow, caution: Caution): CardContent {
+    checkWholeAmount(table, row, roles, caution);
     checkAlignment(table, row);
-    if (hasSplitAmount(table, row, roles.indexOf('balance'))) throw new MisalignedRowError();
     const cell = cellsOf(row);
-    const codes = codesIn(cell, header, table.exact, caution);
+    const codes = codesIn(cell, caution);
     const money = moneyIn(cell('balance'), cell('currency'), askAbout(row.row), caution);
     const status = statusIn(cell('status'), header('status'), caution);
     const spentButFunded = status === 'empty' && Boolean(money.balanceMinor);
     if (spentButFunded) caution('It is marked as used but has a balance, so it goes to Archived.');
+    const expiry = expiryIn(cell('expiresOn'), askAbout(row.row));
+    const expiredUndated = status === 'expired' && !expiry.expiresOn;
+    if (expiredUndated) caution('It is marked as expired but has no date, so it goes to Archived.');
     return checkedCard(
       {
         retailer: table.exact ? cell('retailer') : cell('retailer').replace(/\s+/g, ' '),
         ...codes,
-        ...expiryIn(cell('expiresOn'), askAbout(row.row)),
+        ...expiry,
         currency: money.currency,
         notes: cell('notes'),
         reminderOffsets: defaults.reminderOffsets,
-        archived: status === 'archived' || spentButFunded,
+        archived: status === 'archived' || spentButFunded || expiredUndated,
       },
       money.balanceMinor ?? (status === 'empty' ? 0 : null),
       caution,

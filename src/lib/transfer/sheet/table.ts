@@ -8,7 +8,7 @@ import {
   writeCsv,
   type CsvRow,
 } from '../csv';
-import { CSV_COLUMNS } from '../csvExport';
+import { CSV_COLUMNS, isAsExported } from '../csvExport';
 import type { Problem } from '../reading';
 import { compact } from './cells';
 import { isUnitsRow } from './fillerRows';
@@ -61,7 +61,7 @@ export function untouchedExport(text: string): Table | null {
     return null;
   }
   const grid = rows.map(({ cells }) => cells);
-  const untouched = grid.every((cells) => cells.length === CSV_COLUMNS.length) && writeCsv(grid) === text;
+  const untouched = grid.slice(1).every(isAsExported) && writeCsv(grid) === text;
   return untouched ? tableOf(CSV_COLUMNS, rows.slice(1), { exact: true }) : null;
 }
 
@@ -96,6 +96,13 @@ export function splitRows(original: string): Grid {
   return { rows, separator };
 }
 
+/** A spreadsheet that expects another separator takes each line for one cell, and saves some of them in quotation marks. */
+function unwrapped(row: CsvRow, separator: string, width: number): CsvRow {
+  const [line = '', ...others] = row.cells;
+  const [cells, ...more] = others.length === 0 && width > 2 ? peekCsv(line, separator) : [];
+  return cells?.length === width && more.length === 0 ? { ...row, cells } : row;
+}
+
 function stray({ row }: CsvRow, message: string): Problem {
   return { row, message, leftOut: true };
 }
@@ -125,7 +132,9 @@ export function findTable({ rows, separator }: Grid): Table {
 
   const names = compact(header.cells.join());
   const isRepeat = ({ cells }: CsvRow): boolean => !holdsNumber(cells) && compact(cells.join()) === names;
-  let below = rows.filter((row) => row.row > header.row && !isRepeat(row));
+  let below = rows
+    .filter((row) => row.row > header.row && !isRepeat(row))
+    .map((row) => unwrapped(row, separator, header.cells.length));
   const second = below.find(({ cells }) => !/\d/.test(cells.join()) && namesCardColumns(cells));
   if (second) {
     below = below.filter(({ row }) => row < second.row);
@@ -142,16 +151,11 @@ export function findTable({ rows, separator }: Grid): Table {
   return tableOf(headers, below, { separator, strays, caption: strays.length > 0 ? '' : caption });
 }
 
-export class MisalignedRowError extends UserError {
-  constructor() {
-    super(
+/** A separator inside a value moves everything after it into the wrong column. */
+export function checkAlignment({ headers, width }: Table, { cells }: CsvRow): void {
+  if (cells.length > width || filledCells(cells.slice(headers.length)).length > 0) {
+    throw new UserError(
       'This row has more cells than there are columns. Put quotation marks around any value that holds the separator.',
     );
   }
-}
-
-/** A separator inside a value moves everything after it into the wrong column. */
-export function checkAlignment({ headers, width }: Table, { cells }: CsvRow): void {
-  if (cells.length > width || filledCells(cells.slice(headers.length)).length > 0)
-    throw new MisalignedRowError();
 }
