@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { Account } from '@/lib/account/account';
 import { ServerError } from '@/lib/serverError';
+import { createQueue } from '@/lib/tasks';
 import type { VaultKey } from '@/lib/vault/keys';
 import { keptAccount, openVault } from './services';
 import { startSync, syncNow } from './syncStore';
@@ -31,20 +32,28 @@ export function isUnlocked({ phase, locked }: Session): boolean {
   return phase === 'open' && !locked;
 }
 
-export function currentAccount(): Account {
+/** Work that has waited names the user for whom it began, and so ends if they have signed out meanwhile. */
+export function currentAccount(userId?: string): Account {
   const { account } = useSessionStore.getState();
-  if (!account) throw new ServerError('signed-out');
+  if (!account || (userId && userId !== account.userId)) throw new ServerError('signed-out');
   return account;
 }
 
-export async function rememberAccount(account: Account): Promise<void> {
-  await keptAccount.save(account);
-  useSessionStore.setState({ account });
+const inTurn = createQueue();
+
+export function changeAccount(userId: string, changes: Partial<Account>): Promise<void> {
+  return inTurn(async () => {
+    await keptAccount.save({ ...currentAccount(userId), ...changes });
+    useSessionStore.setState({ account: { ...currentAccount(userId), ...changes } });
+  });
 }
 
 /** Opens the wallet from what the device holds. The network comes afterwards. */
 export async function enterVault(key: VaultKey, { isNew = false, locked = false } = {}): Promise<void> {
   const vault = await openVault(key);
+  // Meanwhile the user may have signed out, or a second tap may have opened it.
+  const { account, phase } = useSessionStore.getState();
+  if (account?.userId !== key.userId || phase === 'open') return;
   startSync(vault, isNew);
   openWallet(vault);
   useSessionStore.setState({ phase: 'open', locked });

@@ -2,6 +2,7 @@ import { cryptoSource } from '@/device/crypto';
 import { opensWith, passwordCheckFor } from '@/lib/account/account';
 import { codeRule, emailRule, passwordRule } from '@/lib/account/credentialRules';
 import { checked } from '@/lib/cards/cardRules';
+import { ServerError } from '@/lib/serverError';
 import {
   hasPassword,
   sendCode,
@@ -12,14 +13,21 @@ import {
 } from '@/lib/supabase/auth';
 import { fetchProfile } from '@/lib/supabase/profiles';
 import { UserError } from '@/lib/userError';
-import { dropSession, server } from './services';
-import { currentAccount, rememberAccount, useSessionStore } from './sessionStore';
+import { refreshProfile } from './profile';
+import { dropSession, keptAccount, server } from './services';
+import { changeAccount, currentAccount, useSessionStore } from './sessionStore';
 import { stopSync, syncNow } from './syncStore';
+
+const isSigningInAgain = (): boolean => useSessionStore.getState().phase === 'open';
 
 /** Returns the address as the code was sent to it. */
 export async function requestCode(typedEmail: string): Promise<string> {
   const email = checked(emailRule, typedEmail);
-  await sendCode(server(), email);
+  // Signing in again must not bring back an account that another phone has deleted.
+  await sendCode(server(), email, !isSigningInAgain()).catch((error: unknown) => {
+    if (error instanceof ServerError && error.trouble === 'account-gone') stopSync(error.trouble);
+    throw error;
+  });
   return email;
 }
 
@@ -36,9 +44,11 @@ export async function signInWithPassword(typedEmail: string, password: string): 
 
 export async function choosePassword(typed: string): Promise<void> {
   const password = checked(passwordRule, typed);
+  const { userId } = currentAccount();
+  await refreshProfile();
   await refusePassphraseAsPassword(password);
   await setPassword(server(), password);
-  await notePassword(password);
+  await notePassword(userId, password);
 }
 
 export function accountHasPassword(): Promise<boolean> {
@@ -47,8 +57,9 @@ export function accountHasPassword(): Promise<boolean> {
 
 /** Only a successful reply can say that there is no vault; a failed one rejects and changes nothing. */
 export async function findVault(): Promise<void> {
-  const profile = await fetchProfile(server(), currentAccount().userId);
-  await rememberAccount({ ...currentAccount(), profile });
+  const { userId } = currentAccount();
+  const profile = await fetchProfile(server(), userId);
+  await changeAccount(userId, { profile });
   useSessionStore.setState({ phase: profile ? 'sealed' : 'no-vault' });
 }
 
@@ -60,20 +71,26 @@ async function refusePassphraseAsPassword(password: string): Promise<void> {
   }
 }
 
-async function notePassword(password: string): Promise<void> {
-  const passwordCheck = await passwordCheckFor(cryptoSource, currentAccount().userId, password);
-  await rememberAccount({ ...currentAccount(), passwordCheck });
+async function notePassword(userId: string, password: string): Promise<void> {
+  await changeAccount(userId, { passwordCheck: await passwordCheckFor(cryptoSource, userId, password) });
 }
 
 async function admit(identity: Identity, password?: string): Promise<void> {
-  const { account } = useSessionStore.getState();
-  if (account && account.userId !== identity.userId) {
-    // Signing in again keeps the address, so another id means that the account was deleted and has just been made anew.
+  if (isSigningInAgain()) return readmit(identity, password);
+  const account = { ...identity, profile: null, passwordCheck: null };
+  await keptAccount.save(account);
+  useSessionStore.setState({ account });
+  if (password) await notePassword(identity.userId, password);
+  await findVault().catch(() => useSessionStore.setState({ phase: 'vault-unknown' }));
+}
+
+async function readmit({ userId }: Identity, password?: string): Promise<void> {
+  if (userId !== currentAccount().userId) {
+    // Signing in again keeps the address, so another id means that the account was deleted and has been made anew.
     stopSync('account-gone');
     return dropSession();
   }
-  if (!account) await rememberAccount({ ...identity, profile: null, passwordCheck: null });
-  if (password) await notePassword(password);
-  if (account) void syncNow();
-  else await findVault().catch(() => useSessionStore.setState({ phase: 'vault-unknown' }));
+  void syncNow();
+  refreshProfile().catch(() => undefined);
+  if (password) await notePassword(userId, password);
 }

@@ -1,7 +1,5 @@
 import { readServerSettings } from '../supabase/settings';
-import { createVaultKey, wrapVaultKey } from '../vault/keys';
-import { isPassphraseChange } from './account';
-import { codeIn, newPassphraseRules } from './credentialRules';
+import { codeIn, newPassphraseRules, passwordRule } from './credentialRules';
 import { strengthOf } from './strength';
 
 test.each([
@@ -32,15 +30,11 @@ test('a code is found in whatever was pasted', () => {
   ]);
 });
 
-test('a changed passphrase replaces the profile on the device; a damaged or foreign one does not', async () => {
-  const key = createVaultKey(crypto, 'user');
-  const [held, changed] = [
-    await wrapVaultKey(crypto, key, 'the old one'),
-    await wrapVaultKey(crypto, key, 'the new one'),
-  ];
-  expect(isPassphraseChange(held, changed)).toBe(true);
-  expect(isPassphraseChange(held, { ...held, wrappedKey: changed.wrappedKey })).toBe(false);
-  expect(isPassphraseChange(held, { ...changed, keyId: 'another' })).toBe(false);
+test('a password is measured in bytes, as Auth measures it', () => {
+  const accepted = ['a'.repeat(72), 'a'.repeat(73), 'я'.repeat(36), 'я'.repeat(37)].map(
+    (password) => passwordRule.safeParse(password).success,
+  );
+  expect(accepted).toEqual([true, false, true, false]);
 });
 
 test('the server settings need an address and a key', () => {

@@ -25,9 +25,3 @@ export async function opensWith(
 ): Promise<boolean> {
   return !!profile && (await unwrapVaultKey(source, profile, secret)) !== 'wrong-passphrase';
 }
-
-/** A new passphrase changes all three values and keeps the key. Anything else is damage, and must not replace a good copy. */
-export function isPassphraseChange(held: KeyProfile, fetched: KeyProfile): boolean {
-  const wrapping = ['keySalt', 'keyCheck', 'wrappedKey'] as const;
-  return fetched.keyId === held.keyId && wrapping.every((name) => fetched[name] !== held[name]);
-}

@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { toUtf8 } from '../vault/crypto';
 
 export const SHORTEST_PASSPHRASE = 10;
 const LONGEST_PASSPHRASE = 200;
 const SHORTEST_PASSWORD = 8;
 // Auth hashes passwords with bcrypt, which stops here.
-const LONGEST_PASSWORD = 72;
+const MOST_PASSWORD_BYTES = 72;
 
 export const emailRule = z
   .string()
@@ -22,7 +23,10 @@ export const codeRule = z.string().regex(/^\d{6,10}$/, 'Enter the whole code fro
 export const passwordRule = z
   .string()
   .min(SHORTEST_PASSWORD, `Use at least ${SHORTEST_PASSWORD} characters.`)
-  .max(LONGEST_PASSWORD, `Use at most ${LONGEST_PASSWORD} characters.`);
+  .refine(
+    (text) => toUtf8(text).length <= MOST_PASSWORD_BYTES,
+    `Use at most ${MOST_PASSWORD_BYTES} characters, or fewer with accents or another alphabet.`,
+  );
 
 /** Counted as the key sees it: trimmed, with each accented letter or emoji as one. */
 export function passphraseLength(passphrase: string): number {

@@ -1,16 +1,8 @@
-import {
-  createCipher,
-  fromBase64,
-  openBox,
-  sealBox,
-  type Bytes,
-  type Cipher,
-  type CryptoSource,
-} from '../vault/crypto';
+import { openBox, sealBox, type Bytes, type CryptoSource } from '../vault/crypto';
 import { associatedData } from '../vault/format';
-import type { VaultKey } from '../vault/keys';
+import { vaultCipher, type VaultKey } from '../vault/keys';
 
-/** The stored format that docs/photos.md describes. */
+/** The stored format that docs/security.md describes. */
 export type PhotoCipher = {
   seal(id: string, jpeg: Bytes): Promise<Bytes>;
   /** Null for anything that the holder of this key did not store under this id. */
@@ -18,10 +10,9 @@ export type PhotoCipher = {
 };
 
 export function createPhotoCipher(source: CryptoSource, key: VaultKey): PhotoCipher {
-  const cipher = (): Promise<Cipher> => createCipher(source, fromBase64(key.secret));
   const placeOf = (id: string): Bytes => associatedData('photo', key.keyId, key.userId, id);
   return {
-    seal: async (id, jpeg) => sealBox(await cipher(), jpeg, placeOf(id)),
-    open: async (id, box) => openBox(await cipher(), box, placeOf(id)),
+    seal: async (id, jpeg) => sealBox(await vaultCipher(source, key), jpeg, placeOf(id)),
+    open: async (id, box) => openBox(await vaultCipher(source, key), box, placeOf(id)),
   };
 }

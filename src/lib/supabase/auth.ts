@@ -11,6 +11,8 @@ import { inTime } from './request';
 
 export type Identity = { userId: string; email: string };
 
+// Auth's answer when a code is asked for an unknown address and no account may be made for it.
+const NO_SUCH_USER = 'otp_disabled';
 const TOO_MANY = 'Too many tries. Wait a minute, then try again.';
 
 const REFUSALS: Record<string, string> = {
@@ -28,6 +30,7 @@ const REFUSALS: Record<string, string> = {
 function explained(error: AuthError): UserError {
   if (isAuthRetryableFetchError(error)) return new ServerError('unreachable');
   if (isAuthSessionMissingError(error)) return new ServerError('signed-out');
+  if (error.code === NO_SUCH_USER) return new ServerError('account-gone');
   const refusal = REFUSALS[error.code ?? ''];
   return refusal ? new UserError(refusal) : new ServerError('failed');
 }
@@ -43,8 +46,8 @@ function identityOf({ data: { user } }: { data: { user: User | null } }): Identi
   return { userId: user.id, email: user.email };
 }
 
-export async function sendCode(server: Server, email: string): Promise<void> {
-  await answerTo(server.auth.signInWithOtp({ email }));
+export async function sendCode(server: Server, email: string, shouldCreateUser = true): Promise<void> {
+  await answerTo(server.auth.signInWithOtp({ email, options: { shouldCreateUser } }));
 }
 
 export async function verifyCode(server: Server, email: string, token: string): Promise<Identity> {

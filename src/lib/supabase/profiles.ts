@@ -13,10 +13,11 @@ const profileShape = z.object({
   key_salt: z.base64(),
   key_check: z.base64(),
   wrapped_key: z.base64(),
+  key_proof: z.base64().catch(''),
 });
 
-function wrappingOf({ keySalt, keyCheck, wrappedKey }: KeyProfile): Record<string, string> {
-  return { key_salt: keySalt, key_check: keyCheck, wrapped_key: wrappedKey };
+function wrappingOf({ keySalt, keyCheck, wrappedKey, keyProof }: KeyProfile): Record<string, string> {
+  return { key_salt: keySalt, key_check: keyCheck, wrapped_key: wrappedKey, key_proof: keyProof };
 }
 
 /** Null when the signed-in user has no vault yet. */
@@ -24,7 +25,7 @@ export async function fetchProfile(server: Server, userId: string): Promise<KeyP
   await requireSession(server, userId);
   const query = server
     .from('profiles')
-    .select('format,key_id,key_salt,key_check,wrapped_key')
+    .select('format,key_id,key_salt,key_check,wrapped_key,key_proof')
     .eq('id', userId);
   const [row] = dataOf(await inTime(query.retry(false)), z.array(profileShape));
   if (!row) return null;
@@ -36,6 +37,7 @@ export async function fetchProfile(server: Server, userId: string): Promise<KeyP
     keySalt: row.key_salt,
     keyCheck: row.key_check,
     wrappedKey: row.wrapped_key,
+    keyProof: row.key_proof,
   };
 }
 

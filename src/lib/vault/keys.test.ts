@@ -1,4 +1,4 @@
-import { createVaultKey, unwrapVaultKey, wrapVaultKey } from './keys';
+import { createVaultKey, isMadeWith, unwrapVaultKey, wrapVaultKey } from './keys';
 
 const PASSPHRASE = 'caf\u00e9 au lait, no sugar';
 const key = createVaultKey(crypto, crypto.randomUUID());
@@ -41,6 +41,18 @@ test('the key check, whose plaintext is public, cannot be passed off as the vaul
 test.each(['userId', 'keyId'])('a profile does not open under another %s', async (name) => {
   const moved = { ...profile, [name]: crypto.randomUUID() };
   expect(await unwrapVaultKey(crypto, moved, PASSPHRASE)).toBe('wrong-passphrase');
+});
+
+test('the proof holds only for the vault key that made the profile, and for all of its values', async () => {
+  const changed = await wrapVaultKey(crypto, key, 'another passphrase');
+  expect(await isMadeWith(crypto, changed, key)).toBe(true);
+  expect(await isMadeWith(crypto, changed, { ...key, secret: createVaultKey(crypto, '').secret })).toBe(
+    false,
+  );
+  for (const name of ['keySalt', 'keyCheck', 'wrappedKey', 'keyProof']) {
+    expect(await isMadeWith(crypto, { ...changed, [name]: profile[name] }, key)).toBe(false);
+    expect(await isMadeWith(crypto, { ...changed, [name]: '' }, key)).toBe(false);
+  }
 });
 
 describe('the self-test stops a device that', () => {

@@ -1,4 +1,5 @@
 import {
+  createCipher,
   fromBase64,
   KEY_BYTES,
   openBox,
@@ -8,6 +9,7 @@ import {
   toBase64,
   toUtf8,
   type Bytes,
+  type Cipher,
   type CryptoSource,
 } from './crypto';
 import { associatedData } from './format';
@@ -23,12 +25,24 @@ export type KeyProfile = {
   keySalt: string;
   keyCheck: string;
   wrappedKey: string;
+  /** Shows that whoever wrote the three values above had the vault key. */
+  keyProof: string;
 };
+
+export type Unwrapped = VaultKey | 'wrong-passphrase' | 'damaged';
 
 const CHECK_VALUE = 'Spendby key check';
 
 export function createVaultKey(source: CryptoSource, userId: string): VaultKey {
   return { userId, keyId: randomId(source), secret: toBase64(randomBytes(source, KEY_BYTES)) };
+}
+
+export function vaultCipher(source: CryptoSource, key: VaultKey): Promise<Cipher> {
+  return createCipher(source, fromBase64(key.secret));
+}
+
+function provenPartOf({ keyId, userId, keySalt, keyCheck, wrappedKey }: Omit<KeyProfile, 'keyProof'>): Bytes {
+  return associatedData('key-proof', keyId, userId, keySalt, keyCheck, wrappedKey);
 }
 
 /** Protects the vault key with a passphrase, under a new salt. Changing the passphrase is doing this again. */
@@ -42,13 +56,21 @@ export async function wrapVaultKey(
   const cipher = await passphraseCipher(source, passphrase, salt);
   const seal = async (purpose: string, plaintext: Bytes): Promise<string> =>
     toBase64(await sealBox(cipher, plaintext, associatedData(purpose, keyId, userId)));
-  return {
+  const wrapping = {
     userId,
     keyId,
     keySalt: toBase64(salt),
     keyCheck: await seal('key-check', toUtf8(CHECK_VALUE)),
     wrappedKey: await seal('vault-key', fromBase64(key.secret)),
   };
+  const proof = await sealBox(await vaultCipher(source, key), toUtf8(CHECK_VALUE), provenPartOf(wrapping));
+  return { ...wrapping, keyProof: toBase64(proof) };
+}
+
+/** Whether a holder of this key wrote the profile, exactly so. Needs no passphrase. */
+export async function isMadeWith(source: CryptoSource, profile: KeyProfile, key: VaultKey): Promise<boolean> {
+  const cipher = await vaultCipher(source, key);
+  return (await openBox(cipher, fromBase64(profile.keyProof), provenPartOf(profile))) !== null;
 }
 
 /** The check tells a mistyped passphrase from a profile that was damaged on the server. */
@@ -56,7 +78,7 @@ export async function unwrapVaultKey(
   source: CryptoSource,
   profile: KeyProfile,
   passphrase: string,
-): Promise<VaultKey | 'wrong-passphrase' | 'damaged'> {
+): Promise<Unwrapped> {
   const { userId, keyId } = profile;
   const cipher = await passphraseCipher(source, passphrase, fromBase64(profile.keySalt));
   const open = (purpose: string, box: string): Promise<Bytes | null> =>

@@ -1,6 +1,6 @@
-import { createCipher, fromBase64, fromUtf8, toBase64, type Bytes, type CryptoSource } from './crypto';
+import { fromBase64, fromUtf8, toBase64, type Bytes, type CryptoSource } from './crypto';
 import { associatedData, FORMAT, paddedJson } from './format';
-import type { VaultKey } from './keys';
+import { vaultCipher, type VaultKey } from './keys';
 import type { RecordBody, VaultRecord } from './record';
 
 /** A record as the server and the device's storage hold it. Its nonce is new with each write, and so names the write. */
@@ -20,7 +20,7 @@ export type RecordCipher = {
 };
 
 export async function createRecordCipher(source: CryptoSource, key: VaultKey): Promise<RecordCipher> {
-  const cipher = await createCipher(source, fromBase64(key.secret));
+  const cipher = await vaultCipher(source, key);
   const placeOf = (id: string, version: number, deleted: boolean): Bytes =>
     associatedData('record', key.keyId, key.userId, id, version, deleted ? 1 : 0);
 
