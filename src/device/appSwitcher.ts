@@ -3,7 +3,11 @@ import { Platform } from 'react-native';
 
 const FULL_BLUR = 1;
 
+let windows = 0;
+
 /** Android has one flag for this and for screenshots, so it blocks those too. */
 export function hideFromAppSwitcher(): Promise<void> {
-  return Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync(FULL_BLUR) : preventScreenCaptureAsync();
+  if (Platform.OS === 'ios') return enableAppSwitcherProtectionAsync(FULL_BLUR);
+  // Android can give a running app a new window without the flag, and the library skips a key that it has seen.
+  return preventScreenCaptureAsync(`window-${++windows}`);
 }

@@ -33,6 +33,8 @@ export const fromLibrary: PhotoSource = async () => {
 export const fromSystemCamera: PhotoSource = async () => {
   if (!(await requestCameraPermissionsAsync()).granted)
     throw new UserError('The camera is turned off for Spendby. Allow it in Settings, or choose a photo.');
-  const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+  const { assets } = await launchCameraAsync({ mediaTypes: 'images' }).catch(() =>
+    Promise.reject(new UserError('The camera could not be opened. Choose a photo instead.')),
+  );
   return assets?.[0] ? takeInPhoto(assets[0].uri) : null;
 };

@@ -13,5 +13,7 @@ export function watchForeground(onChange: (foreground: boolean) => void): () => 
   const subscription = AppState.addEventListener('change', (state) => {
     if (state !== 'inactive') onChange(state === 'active');
   });
+  // When Android gives a running app a new window, it is back in front before anything listens.
+  if (AppState.currentState === 'active') onChange(true);
   return () => subscription.remove();
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { keychain } from 'expo-secure-store';
@@ -50,7 +50,7 @@ export function launchApp(location = '/') {
 
 /** Ends the process as the system would: what is stored stays, and what is in memory goes. */
 export async function killApp() {
-  cleanup();
+  await cleanupAsync();
   stopSync();
   await closeWallet();
   for (const store of [useSessionStore, usePresenceStore, useToastStore])
