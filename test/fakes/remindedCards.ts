@@ -32,12 +32,12 @@ export function planInput(cards, now, changes = {}) {
   return { ...VOICE, cards, now: new Date(now).getTime(), pausesUnusedApps: false, ...changes };
 }
 
-/** The rule worked out without the planner: 09:00 on each chosen day that is at least a minute away. */
+/** The rule worked out without the planner: 09:00 on each chosen day that is still to come. */
 export function chosenTimes({ status, expiresOn, reminderOffsets, snoozedUntil }, now) {
   if (status !== 'active' || !expiresOn) return [];
   const times = reminderOffsets.map((offset) => nineOClock(`${expiresOn}T12:00`, -offset));
   if (snoozedUntil && snoozedUntil <= expiresOn) times.push(nineOClock(`${snoozedUntil}T12:00`, 0));
-  return [...new Set(times)].filter((time) => time - now >= 60_000).sort((a, b) => a - b);
+  return [...new Set(times)].filter((time) => time > now).sort((a, b) => a - b);
 }
 
 export function nineOClock(moment, daysLater) {

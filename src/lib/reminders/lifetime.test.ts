@@ -65,7 +65,7 @@ test.each(RUNS)('whatever happens, the system holds just the plan (%s, seed %i)'
     await phone.reconcile();
 
     const { cards, now, notifier } = phone;
-    const isToCome = ({ fireAt }) => fireAt - now >= 60_000;
+    const isToCome = ({ fireAt }) => fireAt > now;
     const armed = notifier.armed.filter(isToCome);
     const listed = await notifier.pending();
     expect(JSON.stringify(armed)).toBe(JSON.stringify(planReminders(phone.input()).notices));

@@ -12,9 +12,6 @@ export type Reminder = { day: number; offset: ReminderOffset | 'snooze' };
 export const REMINDER_HOUR = 9;
 export const REMINDER_TIME = '09:00';
 
-// iOS refuses a time that has passed when the request reaches it.
-const SHORTEST_NOTICE_MS = 60_000;
-
 export function dayOf(moment: number): number {
   return toDayNumber(localDateOf(moment));
 }
@@ -23,10 +20,10 @@ export function fireTimeOn(day: number): number {
   return atLocalHour(fromDayNumber(day), REMINDER_HOUR).getTime();
 }
 
-/** The first day on which a reminder can still be set: today until just before 09:00, then tomorrow. */
+/** The first day on which a reminder can still be set: today until 09:00, then tomorrow. */
 export function nextMorningAt(now: number): number {
   const today = dayOf(now);
-  return fireTimeOn(today) - now >= SHORTEST_NOTICE_MS ? today : today + 1;
+  return now < fireTimeOn(today) ? today : today + 1;
 }
 
 /** Every morning that the card asks for, past ones too, earliest first. */

@@ -56,8 +56,7 @@ test.each([
 });
 
 test.each([
-  ['08:59:00', ['2027-01-20', '2027-01-26']],
-  ['08:59:30', ['2027-01-26']],
+  ['08:59:59', ['2027-01-20', '2027-01-26']],
   ['09:00:00', ['2027-01-26']],
 ])('at %s on a reminder day, what is planned is %j', (time, days) => {
   expect(daysOf(noticesFor([remindedCard()], `2027-01-20T${time}`))).toEqual(days);

@@ -73,6 +73,13 @@ test('this morning’s notification is left to come late, unless its card no lon
   expect(await phone.reconcile()).toContain(`cancel ${WEEK_BEFORE}`);
 });
 
+test('a card saved seconds before 09:00 gets that morning’s reminder, which a restart then leaves alone', async () => {
+  const phone = await phoneWith([remindedCard()], '2027-01-26T08:59:40');
+  expect(armedIds(phone)).toEqual([DAY_BEFORE]);
+  phone.restart();
+  expect(await phone.reconcile()).toEqual([]);
+});
+
 test('after travel, reminders move to 09:00 in the new zone', async () => {
   setTimeZone('Europe/Berlin');
   const phone = await phoneWith();

@@ -19,6 +19,9 @@ const TEST_ID = 'test';
 // Android passes a notification between processes in a buffer of limited size.
 const MOST_CARD_IDS = 200;
 
+// A request whose time passes on its way to the system is dropped, with the notification that it was to replace.
+const TOO_LATE_TO_REISSUE_MS = 60_000;
+
 function isSame(a: Notice, b: Notice | undefined): boolean {
   return (
     a.fireAt === b?.fireAt &&
@@ -96,7 +99,7 @@ export class Scheduler {
       [...pending.values()].filter((notice) => !isWanted(notice)).map(({ id }) => this.notifier.cancel(id)),
     );
     const accepted = await Promise.all(
-      plan.notices.map((notice) => this.arm(notice, pending.get(notice.id))),
+      plan.notices.map((notice) => this.arm(notice, pending.get(notice.id), input.now)),
     );
     return {
       notices: plan.notices.filter((_, index) => accepted[index]),
@@ -105,9 +108,10 @@ export class Scheduler {
     };
   }
 
-  private async arm(planned: Notice, listed: Notice | undefined): Promise<boolean> {
+  private async arm(planned: Notice, listed: Notice | undefined, now: number): Promise<boolean> {
     const notice = { ...planned, cardIds: planned.cardIds.slice(0, MOST_CARD_IDS) };
-    if (this.armed.has(notice.id) && isSame(notice, listed)) return true;
+    const isImminent = notice.fireAt - now < TOO_LATE_TO_REISSUE_MS;
+    if ((this.armed.has(notice.id) || isImminent) && isSame(notice, listed)) return true;
     try {
       await this.notifier.schedule(notice);
       this.armed.add(notice.id);

@@ -12,6 +12,7 @@ test.each([
   [{ balanceMinor: null }, 'Cinema card expires in 7 days.'],
   [{ retailer: 'Spa Gift Card' }, 'Spa Gift Card expires in 7 days — 18.50 left.'],
   [{ retailer: 'Book voucher' }, 'Book voucher expires in 7 days — 18.50 left.'],
+  [{ retailer: 'Prepaid Mastercard' }, 'Prepaid Mastercard expires in 7 days — 18.50 left.'],
   [{ retailer: 'Picard' }, 'Picard card expires in 7 days — 18.50 left.'],
   [{ retailer: 'Two\nLines' }, 'Two Lines card expires in 7 days — 18.50 left.'],
 ])('%j reads "%s"', (changes, text) => {

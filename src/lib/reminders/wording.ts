@@ -20,7 +20,7 @@ export const APPEALS = {
 
 // A lock screen shows about four lines.
 const MOST_LINES = 4;
-const SAYS_CARD = /\b(card|voucher|certificate)\W*$|gift[ -]?card/i;
+const SAYS_CARD = /\b((master|e)?card|voucher|certificate)\W*$|gift[ -]?card/i;
 
 /** "Cinema card", but never "Gift Card card". */
 export function cardName({ retailer }: NamedCard, { discreet }: Voice): string {
