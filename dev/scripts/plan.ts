@@ -52,9 +52,9 @@ main(async () => {
   const file = process.argv[2];
   if (!file) throw new Error('Usage: npm run -s dev:plan -- FILE');
   // Node takes a misspelt zone for UTC.
-  const { TZ = '' } = process.env;
-  if (/^\w+\//.test(TZ) && !Intl.DateTimeFormat().resolvedOptions().timeZone)
-    throw new Error(`TZ=${TZ} is not the name of a zone, such as Europe/Berlin.`);
+  const zone = process.env.TZ ?? '';
+  if (/^\w+\//.test(zone) && !Intl.DateTimeFormat().resolvedOptions().timeZone)
+    throw new Error(`TZ=${zone} is not the name of a zone, such as Europe/Berlin.`);
   const bytes = await readFile(path.resolve(process.env.INIT_CWD ?? '', file));
   const { data, error } = fileShape.safeParse(parsed(file, bytes));
   if (error) throw new Error(z.prettifyError(error));
