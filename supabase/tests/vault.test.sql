@@ -34,7 +34,7 @@ select throws_ok($$ update profiles set key_id = pg_temp.id('d') $$, '42501', nu
 select throws_ok($$ update profiles set format = 2 $$, '42501', null, 'the format is fixed');
 select throws_ok($$ delete from profiles $$, '42501', null, 'a user cannot delete their profile directly');
 select throws_ok($$ update profiles set wrapped_key = repeat('k', 257) $$, '23514', null, 'an oversized key is refused');
-select lives_ok($$ update profiles set key_salt = 'salt 2', key_check = 'check 2', wrapped_key = 'key 2' $$, 'the key can be wrapped anew');
+select lives_ok($$ update profiles set key_salt = 'salt 2', key_check = 'check 2', wrapped_key = 'key 2', key_proof = 'proof 2' $$, 'the key can be wrapped anew');
 
 -- Order and conflicts
 select is(pg_temp.push('c', pg_temp.write('1', 1, 'n1', null) || pg_temp.write('2', 1, 'm1', null)), 'stored,stored', 'new records are stored');

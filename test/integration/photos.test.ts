@@ -32,7 +32,7 @@ async function uploaded(jpeg) {
   return { cardId, id: wallet.snapshot.cardsById.get(cardId).photoRef };
 }
 
-test('Storage holds only ciphertext, which opens as docs/photos.md says', async () => {
+test('Storage holds only ciphertext, which opens as docs/security.md says', async () => {
   const { id } = await uploaded(JPEG);
   const { userId, keyId, secret } = owner.key;
   const { data } = await owner.server.storage.from('photos').download(`${userId}/${id}`);

@@ -13,11 +13,15 @@ function passphraseKey(passphrase: string, salt: string): Buffer {
   return pbkdf2Sync(passphrase.trim().normalize('NFC'), bytes(salt), 310_000, 32, 'sha256');
 }
 
-function vaultKeyOf({ id, key_id, key_salt, key_check, wrapped_key }, passphrase: string): Buffer {
+function vaultKeyOf({ id, key_id, key_salt, key_check, wrapped_key, key_proof }, passphrase: string): Buffer {
   const key = passphraseKey(passphrase, key_salt);
   const check = decrypt(key, bytes(key_check), `spendby|1|key-check|${key_id}|${id}`);
   if (check.toString() !== 'Spendby key check') throw new Error('The key check holds another text.');
-  return decrypt(key, bytes(wrapped_key), `spendby|1|vault-key|${key_id}|${id}`);
+  const vaultKey = decrypt(key, bytes(wrapped_key), `spendby|1|vault-key|${key_id}|${id}`);
+  const proven = `spendby|1|key-proof|${key_id}|${id}|${key_salt}|${key_check}|${wrapped_key}`;
+  if (key_proof && !decrypt(vaultKey, bytes(key_proof), proven).equals(check))
+    throw new Error('The key proof holds another text.');
+  return vaultKey;
 }
 
 function recordOf({ key_id, user_id, record_id, version, deleted, nonce, ciphertext }, key: Buffer) {

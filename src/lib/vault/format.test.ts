@@ -65,12 +65,17 @@ test('the documented format opens what the app writes today', async () => {
     keySalt: key_salt,
     keyCheck: key_check,
     wrappedKey: wrapped_key,
+    keyProof: key_proof,
   } = await wrapVaultKey(crypto, key, 'a new passphrase');
 
   const stored = await wallet.vault.options.storage.entries(`vault.v1.${profile.key_id}.record.`);
   const newRows = stored
     .map(([, value]) => JSON.parse(value).row)
     .map((row) => ({ ...row, record_id: row.id, key_id: profile.key_id, user_id: profile.id }));
-  const opened = decryptVault({ ...profile, key_salt, key_check, wrapped_key }, newRows, 'a new passphrase');
+  const opened = decryptVault(
+    { ...profile, key_salt, key_check, wrapped_key, key_proof },
+    newRows,
+    'a new passphrase',
+  );
   expect(opened).toEqual(storedPartOf(contentOf(wallet)));
 });
