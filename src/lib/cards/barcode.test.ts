@@ -27,6 +27,14 @@ test.each([
   });
 });
 
+test('the longest PDF417 value can be drawn, and one that overfills the symbol is not tried', () => {
+  const value = 'a1{B'.repeat(250);
+  expect(() => bwip.raw('pdf417', value, {})).toThrow('too long');
+  expect(fitBarcode(value, 'PDF417').notice).toMatch('at most 500');
+  expect(fitBarcode(value.slice(0, 500), 'PDF417').notice).toBeNull();
+  expect(bwip.raw('pdf417', value.slice(0, 500), {})).toHaveLength(1);
+});
+
 test.each([
   ['CODE128', 'code128', 10, /^(\d{1,40}|[A-Z0-9]{1,30})$/],
   ['EAN13', 'ean13', 10, /^\d{12}$/],

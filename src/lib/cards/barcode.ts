@@ -9,8 +9,12 @@ export const BARCODE_NAMES: Record<BarcodeFormat, string> = {
   NONE: 'None',
 };
 
-// Past this, the bars are too thin for a till to read from a phone held sideways.
-const LONGEST_CODE128 = 60;
+const LONGEST: Partial<Record<BarcodeFormat, number>> = {
+  // Past this, the bars are too thin for a till to read from a phone held sideways.
+  CODE128: 60,
+  // Text that keeps changing between letters, digits and signs fills the symbol long before 1,000 characters.
+  PDF417: 500,
+};
 
 function hasValidCheckDigit(digits: string): boolean {
   return [...digits].reduce((sum, digit, i) => sum + Number(digit) * (i % 2 === 0 ? 1 : 3), 0) % 10 === 0;
@@ -26,9 +30,13 @@ function misfitOf(value: string, format: BarcodeFormat): string | null {
   const drawable = format === 'CODE128' ? /^[ -~]+$/ : /^[ -~\t\r\n]+$/;
   if (!drawable.test(value))
     return `${BARCODE_NAMES[format]} takes only plain letters, digits and punctuation`;
-  return format === 'CODE128' && value.length > LONGEST_CODE128
-    ? `Code 128 takes at most ${LONGEST_CODE128} characters`
-    : null;
+  const longest = LONGEST[format] ?? Infinity;
+  return value.length > longest ? `${BARCODE_NAMES[format]} takes at most ${longest} characters` : null;
+}
+
+/** The spaces in a printed number are not in its barcode. */
+export function numberAsBarcode(cardNumber: string): string {
+  return cardNumber.replace(/\s/g, '');
 }
 
 export type FittedBarcode = {

@@ -5,6 +5,7 @@ import { checkCardCount } from './files';
 import { checkedCard, quoted, readEach, shortened, type Defaults, type Reading } from './reading';
 import { minorUnitsOf } from './sheet/amounts';
 import { barcodeFormatOf, identifierOf } from './sheet/cells';
+import { doubtIfAmount } from './sheet/codes';
 import { currencyNamed } from './sheet/currencySigns';
 import { checkAlignment, tableOf, type Grid, type Table } from './sheet/table';
 
@@ -60,6 +61,7 @@ export function readCatima(table: Table, defaults: Defaults): Promise<Reading> {
         caution(`Its ${shortened(balance)} points are not money, so it has no balance here.`);
       }
       const cardNumber = identifierOf(cell('cardid'), 'card number');
+      doubtIfAmount(cardNumber, 'card number', caution);
       return checkedCard(
         {
           retailer: cell('store'),

@@ -65,6 +65,11 @@ describe('Catima', () => {
     });
   });
 
+  test('a number that a spreadsheet has grouped is pointed out', async () => {
+    const { problems } = await read('_id,store,cardid\n1,Spa,"12,345"');
+    expect(problems).toMatchObject([{ row: 2, message: expect.stringContaining('like an amount') }]);
+  });
+
   test('version 1, whatever the order of its columns', async () => {
     const { cards } = await read('cardid,barcodetype,_id,store\n0042,QR_CODE,1,Spa');
     expect(cards).toMatchObject([{ retailer: 'Spa', barcodeValue: '0042', barcodeFormat: 'QR' }]);

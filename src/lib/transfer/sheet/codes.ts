@@ -1,3 +1,4 @@
+import { numberAsBarcode } from '../../cards/barcode';
 import { MAX_LENGTH, type CardInput } from '../../cards/cardRules';
 import { quoted, type Caution } from '../reading';
 import { barcodeFormatOf, formatNamed, identifierOf, isBlank, undamaged } from './cells';
@@ -10,9 +11,16 @@ type CodeReader = (cell: string, caution: Caution) => string;
 // A spreadsheet keeps 15 digits of a number.
 const TOO_LONG_TO_KEEP = /^[1-9]\d{15,}$/;
 const ZEROED_END = /^[1-9]\d{11}(?!000)\d{3}(0+)$/;
+// Cards print groups of three too, but no shorter group before them.
+const FORMATTED = /^(\d+(?=[.,])|[1-9]\d{0,2}(?:[.,]\d{3})+|[1-9]\d?(?: \d{3})+)([.,]00?)?$/;
 const SHORTEST_USUAL_PIN = 4;
 
 const zerosAtEnd = (code: string): number => ZEROED_END.exec(code)?.[1]?.length ?? 0;
+
+export function doubtIfAmount(cell: string, what: string, caution: Caution): void {
+  if (FORMATTED.test(cell) || /^\d+[.,]\d\d?$/.test(cell))
+    caution(`The ${what} ${quoted(cell)} is written like an amount. Compare it with the card.`);
+}
 
 /** Takes off the grouping and the ".00" that a spreadsheet adds, and points out what else it may have done. */
 function codeReader({ cells }: ColumnText, what: string): CodeReader {
@@ -22,12 +30,11 @@ function codeReader({ cells }: ColumnText, what: string): CodeReader {
 
   return (cell, caution) => {
     if (isBlank(cell)) return '';
-    const whole = /^(\d+(?=[.,])|[1-9]\d{0,2}(?:[.,]\d{3})+)([.,]00?)?$/.exec(cell)?.[1];
-    const code = whole?.replace(/\D/g, '') ?? undamaged(cell, what);
+    const code = FORMATTED.exec(cell)?.[1]?.replace(/\D/g, '') ?? undamaged(cell, what);
     if (zerosAtEnd(code) >= tellingZeros) {
       caution(`A spreadsheet may have turned the end of the ${what} into zeros. Compare it with the card.`);
-    } else if (whole || /^\d+[.,]\d\d?$/.test(cell)) {
-      caution(`The ${what} ${quoted(cell)} is written like an amount. Compare it with the card.`);
+    } else {
+      doubtIfAmount(cell, what, caution);
     }
     return code;
   };
@@ -69,7 +76,7 @@ export function codesReader(
       cardNumber,
       pin,
       barcodeFormat,
-      barcodeValue: barcodeValue || (barcodeFormat === 'NONE' ? null : cardNumber),
+      barcodeValue: barcodeValue || (barcodeFormat === 'NONE' ? null : numberAsBarcode(cardNumber)),
     };
   };
 }
