@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { FirstDownload } from '@/components/sync/FirstDownload';
 import { SyncNotices } from '@/components/sync/SyncNotices';
+import { Panel } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { AttentionStrip } from '@/components/wallet/AttentionStrip';
@@ -10,6 +11,7 @@ import { WalletHeader } from '@/components/wallet/WalletHeader';
 import { WalletTotals } from '@/components/wallet/WalletTotals';
 import { useToday } from '@/hooks/useDates';
 import { useShownCards } from '@/hooks/useShownCards';
+import { useRoomyHeader } from '@/hooks/useTheme';
 import { overviewOf, type WalletFilter } from '@/lib/cards/overview';
 import { useSyncStore } from '@/stores/syncStore';
 import { useWalletStore } from '@/stores/walletStore';
@@ -18,6 +20,8 @@ const FILTERS = [
   { value: 'active', label: 'Active' },
   { value: 'archived', label: 'Archived' },
 ] as const;
+
+const MOST_CURRENCIES_IN_HEADER = 5;
 
 export default function WalletScreen(): ReactNode {
   const cards = useShownCards();
@@ -34,13 +38,18 @@ export default function WalletScreen(): ReactNode {
 
   // Half a download would add up to a wrong total.
   const totals = !downloading && <WalletTotals overview={overview} filter={filter} currency={currency} />;
+  const roomy = useRoomyHeader() && overview.total.others.length < MOST_CURRENCIES_IN_HEADER;
   return (
-    <Screen scrolls={false} header={<WalletHeader query={query} onQuery={setQuery} totals={totals} />}>
+    <Screen
+      scrolls={false}
+      header={<WalletHeader query={query} onQuery={setQuery} totals={roomy && totals} />}
+    >
       <CardStack
         cards={overview.stack}
         query={searched}
         empty={downloading ? null : <NoCards filter={filter} searching={searched !== ''} />}
       >
+        {!roomy && totals && query === null && <Panel>{totals}</Panel>}
         <SyncNotices />
         <FirstDownload />
         {query === null && overview.attention.length > 0 && <AttentionStrip cards={overview.attention} />}

@@ -10,7 +10,7 @@ import { newPhone } from '../web/drive';
 
 const IN_README: Record<string, string[]> = {
   light: ['wallet', 'reminders', 'card', 'form'],
-  dark: ['welcome', 'spend', 'scan', 'settings'],
+  dark: ['welcome', 'spend', 'import-preview', 'settings'],
 };
 
 const fileOf = (look: string, stop: string): string =>

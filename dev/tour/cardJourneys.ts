@@ -65,7 +65,14 @@ export const adding: Journey = async ({ page, enter, press, stop }) => {
   await press('Cancel');
   await takePhoto(page);
   await stop('scan-failed', 'The scan did not work');
-  service.answer = { status: 200, json: { ...EXAMPLE_SCAN, expiresOn: inDays(20), confidences: { ...EXAMPLE_SCAN.confidences, expiresOn: 0.9 } } };
+  service.answer = {
+    status: 200,
+    json: {
+      ...EXAMPLE_SCAN,
+      expiresOn: inDays(20),
+      confidences: { ...EXAMPLE_SCAN.confidences, expiresOn: 0.9 },
+    },
+  };
   await press('Try again');
   await stop('form', 'hard to read');
   await press('Month/year');
@@ -99,10 +106,22 @@ function outsizeCards(): NewCard[] {
     }),
     sampleCard({ retailer: LONG_NAME, currency: 'KWD', balanceMinor: 12_345_678, expiresOn: inDays(25) }),
     sampleCard({ retailer: 'Donaudampfschifffahrtsgesellschaft', cardNumber: '1', expiresOn: inDays(-400) }),
-    sampleCard({ retailer: '紀伊國屋書店', cardNumber: '2', currency: 'JPY', expiresOn: inDays(3), reminderOffsets: [30] }),
+    sampleCard({
+      retailer: '紀伊國屋書店',
+      cardNumber: '2',
+      currency: 'JPY',
+      expiresOn: inDays(3),
+      reminderOffsets: [30],
+    }),
     sampleCard({ retailer: 'Cinema', cardNumber: '3', balanceMinor: 0 }),
     ...['EUR', 'GBP', 'CHF', 'IDR', 'SEK'].map((currency, index) =>
-      sampleCard({ retailer: `${currency} voucher`, cardNumber: currency, currency, balanceMinor: 250_075, expiresOn: inDays(40 + index) }),
+      sampleCard({
+        retailer: `${currency} voucher`,
+        cardNumber: currency,
+        currency,
+        balanceMinor: 250_075,
+        expiresOn: inDays(40 + index),
+      }),
     ),
   ];
 }

@@ -8,7 +8,11 @@ export async function openImport(page: Page): Promise<void> {
 }
 
 export async function chooseFile(page: Page, name: string, content: string | Buffer): Promise<void> {
-  await pickFile(page, 'Choose a file', { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await pickFile(page, 'Choose a file', {
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
 }
 
 export async function openExport(page: Page, kind: 'Encrypted backup' | 'CSV file'): Promise<void> {

@@ -34,13 +34,19 @@ export async function fillIn(page: Page, values: Record<string, string>): Promis
 }
 
 /** Presses a button that opens a picker, and picks this file there. */
-export async function pickFile(page: Page, label: string | RegExp, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+export async function pickFile(
+  page: Page,
+  label: string | RegExp,
+  file: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
   await chooser.setFiles(file);
 }
 
 export async function cameraStarted(page: Page): Promise<void> {
-  await page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
 }
 
 export async function takePhoto(page: Page): Promise<void> {
@@ -51,7 +57,10 @@ export async function takePhoto(page: Page): Promise<void> {
 /** Chooses from the menu on Card Detail. */
 export async function cardAction(page: Page, name: string): Promise<void> {
   await button(page, 'Edit, archive or delete').click();
-  await page.getByRole('dialog').getByRole('button', { name: new RegExp(`^${name}`) }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .click();
 }
 
 export async function spend(page: Page, amount: string, note = ''): Promise<void> {

@@ -19,9 +19,18 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors
   };
 }
 
+function useTextScale(): number {
+  return useWindowDimensions().fontScale * pageTextScale;
+}
+
 /** The user's text is so large that things laid side by side have to go under each other. */
 export function useLargeText(): boolean {
-  return useWindowDimensions().fontScale * pageTextScale > 1.35;
+  return useTextScale() > 1.35;
+}
+
+/** A tab's figures can stay in its header. Otherwise they scroll away, to leave its list some room. */
+export function useRoomyHeader(): boolean {
+  return useWindowDimensions().height / useTextScale() >= 640;
 }
 
 /** The width of the app, which on a wide window is not the window's. */

@@ -1,15 +1,6 @@
 import { storedPhotos } from '../../dev/accounts/storedPhotos';
 import { CARD_PHOTO } from '../../dev/web/chromium';
-import {
-  button,
-  expect,
-  sampleCard,
-  setForeground,
-  signIn,
-  stackedCard,
-  test,
-  pickFile,
-} from './fixtures';
+import { button, expect, sampleCard, setForeground, signIn, stackedCard, test, pickFile } from './fixtures';
 import { pictureOf } from './pictures';
 
 const OBJECTS = '**/storage/v1/object/photos/**';

@@ -1,4 +1,3 @@
-
 /** A blank PNG of this size, to pick. */
 export async function pictureOf(page, width, height) {
   const url = await page.evaluate(

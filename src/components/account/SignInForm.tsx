@@ -7,6 +7,7 @@ import { Note } from '@/components/ui/Note';
 import { SecretField } from '@/components/ui/SecretField';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
+import { emailRule } from '@/lib/account/credentialRules';
 import { requestCode, signInWithPassword } from '@/stores/signIn';
 
 type Props = {
@@ -27,6 +28,9 @@ export function SignInForm({ email, onChangeEmail, onCodeSent, onSignedIn }: Pro
     onSignedIn?.();
   });
 
+  // The address is checked before anything else, so while it is malformed the error is about it.
+  const malformed = !emailRule.safeParse(email).success;
+
   function switchMethod(): void {
     submit.clearError();
     setWithPassword(!withPassword);
@@ -41,6 +45,7 @@ export function SignInForm({ email, onChangeEmail, onCodeSent, onSignedIn }: Pro
         placeholder="E-mail address"
         leading={<Icon name="mail-outline" color="muted" />}
         value={email}
+        error={malformed ? submit.error : undefined}
         readOnly={!onChangeEmail}
         onChangeText={onChangeEmail}
         onChange={submit.clearError}
@@ -71,7 +76,7 @@ export function SignInForm({ email, onChangeEmail, onCodeSent, onSignedIn }: Pro
           </Text>
         </>
       )}
-      <Note>{submit.error}</Note>
+      {!malformed && <Note>{submit.error}</Note>}
       <Button
         icon="arrow-forward"
         label={withPassword ? 'Sign in' : 'Send me a code'}

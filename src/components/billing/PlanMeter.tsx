@@ -7,15 +7,17 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { usePlan } from '@/hooks/usePlan';
+import { useLargeText } from '@/hooks/useTheme';
 import { FREE_CARD_LIMIT, NEARLY_FULL } from '@/lib/billing/plan';
 import { counted } from '@/lib/words';
 
 export function PlanMeter(): ReactNode {
   const { plan, cardCount } = usePlan();
+  const meter = [styles.meter, useLargeText() && styles.whole];
   if (plan === 'unlimited') {
     return (
       <View style={styles.line}>
-        <Text variant="rowTitle" style={styles.meter}>
+        <Text variant="rowTitle" style={meter}>
           Unlimited plan · {counted(cardCount, 'card')}
         </Text>
         <Badge tone="success" icon="checkmark-circle" label="Active" />
@@ -24,7 +26,7 @@ export function PlanMeter(): ReactNode {
   }
   return (
     <View style={styles.line}>
-      <View style={styles.meter}>
+      <View style={meter}>
         <Text variant="rowTitle">
           {plan === 'lapsed' ? 'Unlimited has ended' : 'Free plan'} · {cardCount}/{FREE_CARD_LIMIT} cards
         </Text>
@@ -41,6 +43,7 @@ export function PlanMeter(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
   meter: { flex: 1, gap: space.sm },
+  whole: { minWidth: '100%' },
 });

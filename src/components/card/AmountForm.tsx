@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { space, typeScale } from '@/constants/theme';
+import { growthOf, textStyles } from '@/components/ui/textStyles';
 import { feel } from '@/device/haptics';
 import { region } from '@/device/region';
 import { useAction } from '@/hooks/useAction';
@@ -22,6 +22,25 @@ type Props = {
   saveLabel: string;
   onSave: (minor: number, note: string) => Promise<void>;
 };
+
+/** Lies over the field. Unseen twins of the amount and the symbol put it just before the centred digits. */
+function SymbolBefore({ amount, symbol }: { amount: string; symbol: string }): ReactNode {
+  return (
+    <View aria-hidden style={styles.over}>
+      {[symbol, amount, symbol].map((text, index) => (
+        <Text
+          key={index}
+          variant="screenTitle"
+          color="muted"
+          numberOfLines={1}
+          style={index > 0 && styles.unseen}
+        >
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+}
 
 /** An amount with a note, as both Record spend and Set balance take it. */
 export function AmountForm({
@@ -54,7 +73,7 @@ export function AmountForm({
     save.clearError();
   }
 
-  const symbol = currencySymbol(currency);
+  const zero = plainAmount(0, currency);
   return (
     <>
       <Field
@@ -62,24 +81,15 @@ export function AmountForm({
         labelHidden
         value={text}
         onChangeText={change}
-        placeholder={plainAmount(0, currency)}
+        placeholder={zero}
         inputMode="decimal"
         autoComplete="off"
         autoFocus
-        maxFontSizeMultiplier={1.25}
+        maxFontSizeMultiplier={growthOf('screenTitle')}
         onSubmitEditing={() => save.run()}
         error={problem || undefined}
         notesHidden
-        leading={
-          <Text variant="sheetTitle" color="muted">
-            {symbol}
-          </Text>
-        }
-        trailing={
-          <Text variant="sheetTitle" aria-hidden style={styles.counterweight}>
-            {symbol}
-          </Text>
-        }
+        trailing={<SymbolBefore amount={text || zero} symbol={currencySymbol(currency)} />}
         inputStyle={styles.amount}
       />
       {shortcuts && (
@@ -117,7 +127,16 @@ export function AmountForm({
 }
 
 const styles = StyleSheet.create({
-  amount: { minHeight: 70, fontSize: typeScale.screenTitle.fontSize, fontWeight: '800', textAlign: 'center' },
-  // An unseen twin of the symbol keeps the amount in the middle.
-  counterweight: { opacity: 0, paddingRight: space.md },
+  amount: { ...textStyles.screenTitle, lineHeight: undefined, minHeight: 70, textAlign: 'center' },
+  over: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  unseen: { opacity: 0, flexShrink: 0 },
 });

@@ -53,7 +53,8 @@ export function BasicsPanel({ form, cardId }: { form: CardFormState; cardId: str
   );
 
   const length = [...retailer.value].length;
-  const narrow = useLargeText() ? styles.whole : styles.third;
+  const abreast = !useLargeText();
+  const narrow = { notesHidden: abreast, style: abreast ? styles.third : styles.whole };
   return (
     <Panel>
       <Field
@@ -95,32 +96,34 @@ export function BasicsPanel({ form, cardId }: { form: CardFormState; cardId: str
       />
       <View style={styles.group}>
         <View style={styles.line}>
-          <Field label="PIN" {...pin} {...codeKeys} warning={doubtAbout('pin')} notesHidden style={narrow} />
+          <Field label="PIN" {...pin} {...codeKeys} warning={doubtAbout('pin')} {...narrow} />
           <Field
             label="Balance"
             {...balance}
             {...VERBATIM}
             inputMode="decimal"
             warning={doubtAbout('balance')}
-            notesHidden
-            style={narrow}
+            {...narrow}
           />
           <SelectField
             label="Currency"
             value={currency}
             warning={doubtAbout('currency')}
-            notesHidden
-            style={narrow}
+            {...narrow}
             onPress={() => setPickingCurrency(true)}
           />
         </View>
-        <Note>{pin.error}</Note>
-        <Note>{balance.error}</Note>
-        {(['pin', 'balance', 'currency'] as const).map((field) => (
-          <Note key={field} tone="warning">
-            {doubtAbout(field)}
-          </Note>
-        ))}
+        {abreast && (
+          <>
+            <Note>{pin.error}</Note>
+            <Note>{balance.error}</Note>
+            {(['pin', 'balance', 'currency'] as const).map((field) => (
+              <Note key={field} tone="warning">
+                {doubtAbout(field)}
+              </Note>
+            ))}
+          </>
+        )}
       </View>
       <CurrencySheet
         open={pickingCurrency}

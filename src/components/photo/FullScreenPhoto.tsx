@@ -1,25 +1,19 @@
-import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
+import { Lightbox } from '@/components/ui/Lightbox';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
-import { goBack } from '@/hooks/navigation';
 import { useCardPhoto } from '@/hooks/useCardPhoto';
-import { themedStyles, useColors } from '@/hooks/useTheme';
-import { useTillScreen } from '@/hooks/useTillScreen';
+import { useColors } from '@/hooks/useTheme';
 import type { Card } from '@/lib/cards/card';
 import type { Bytes } from '@/lib/vault/crypto';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 export function FullScreenPhoto({ card }: { card: Card }): ReactNode {
   const photo = useCardPhoto(card);
-  if (photo && !photo.error) return <Lightbox title={card.retailer} jpeg={photo.jpeg} />;
+  if (photo && !photo.error) return <TurnablePhoto title={card.retailer} jpeg={photo.jpeg} />;
   return (
     <Screen header={<Header title={card.retailer} />}>
       <EmptyState
@@ -33,37 +27,18 @@ export function FullScreenPhoto({ card }: { card: Card }): ReactNode {
   );
 }
 
-function Lightbox({ title, jpeg }: { title: string; jpeg: Bytes | undefined }): ReactNode {
-  useTillScreen();
-  const styles = useStyles();
+function TurnablePhoto({ title, jpeg }: { title: string; jpeg: Bytes | undefined }): ReactNode {
   const colors = useColors();
   const [quarterTurns, setQuarterTurns] = useState(0);
   return (
-    <SafeAreaView style={styles.screen}>
-      <StatusBar style="light" />
-      <View style={styles.bar}>
-        <IconButton icon="close" color="onFill" size={26} label="Close" onPress={goBack} />
-        <Text role="heading" variant="title" color="onFill" centered numberOfLines={1} style={styles.fill}>
-          {title}
-        </Text>
-        <IconButton
-          icon="reload"
-          color="onFill"
-          label="Turn"
-          onPress={() => setQuarterTurns((quarterTurns + 1) % 4)}
-        />
-      </View>
+    <Lightbox title={title} ground="ink" onTurn={() => setQuarterTurns((quarterTurns + 1) % 4)}>
       {jpeg ? (
         <ZoomablePhoto key={quarterTurns} jpeg={jpeg} quarterTurns={quarterTurns} />
       ) : (
-        <ActivityIndicator color={colors.onFill} aria-label="Opening the photo" style={styles.fill} />
+        <ActivityIndicator color={colors.paper} aria-label="Opening the photo" style={styles.fill} />
       )}
-    </SafeAreaView>
+    </Lightbox>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.ink },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.base, padding: space.base },
-  fill: { flex: 1 },
-}));
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -13,16 +13,7 @@ const SHORTEST = 6;
 
 /** Six columns leave no room to grow, and each is read out in full. */
 function Figure(props: TextProps): ReactNode {
-  return (
-    <Text
-      variant="caption"
-      centered
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.2}
-      {...props}
-    />
-  );
+  return <Text variant="caption" centered numberOfLines={1} adjustsFontSizeToFit growth={1} {...props} />;
 }
 
 function Column({

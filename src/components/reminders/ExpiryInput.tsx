@@ -9,7 +9,7 @@ import { DatePicker } from '@/device/DatePicker';
 import { region } from '@/device/region';
 import { useDateFormat, useToday } from '@/hooks/useDates';
 import { useSheets } from '@/hooks/useSheets';
-import { useScheme } from '@/hooks/useTheme';
+import { useLargeText, useScheme } from '@/hooks/useTheme';
 import { isCalendarDate, type CalendarDate } from '@/lib/cards/calendarDate';
 import type { CardFormValues } from '@/lib/cards/cardForm';
 import { timeLeftText } from '@/lib/cards/expiry';
@@ -31,6 +31,7 @@ export function ExpiryInput({ value, onChange, error, warning }: Props): ReactNo
   const today = useToday();
   const format = useDateFormat();
   const scheme = useScheme();
+  const weekday = !useLargeText();
   const pickers = useSheets<'calendar' | 'month' | 'term'>();
   const calendar = pickers.propsOf('calendar');
   const [typing, setTyping] = useState<string | null>(null);
@@ -38,7 +39,7 @@ export function ExpiryInput({ value, onChange, error, warning }: Props): ReactNo
   const [wasTyped, setWasTyped] = useState(false);
 
   const date = dateIn(value);
-  const spelledOut = date && format(date, { weekday: true, year: true });
+  const spelledOut = date && format(date, { weekday, year: true });
   const mistake = value.expiresOn === null ? undefined : parseExpiry(value.expiresOn, region.dateOrder).error;
 
   function type(text: string): void {

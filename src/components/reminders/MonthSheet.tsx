@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet, type Openable } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useDates';
+import { useLargeText } from '@/hooks/useTheme';
 import { lastDayOfMonth, partsOf, type CalendarDate } from '@/lib/cards/calendarDate';
 import { monthName } from '@/lib/reminders/wording';
 
@@ -13,6 +14,7 @@ type Choice = { value: CalendarDate | null; onPick: (expiresOn: CalendarDate) =>
 function Months({ value, onPick }: Choice): ReactNode {
   const today = useToday();
   const [year, setYear] = useState(partsOf(value ?? today).year);
+  const flexBasis = useLargeText() ? '45%' : '30%';
   return (
     <>
       <View style={styles.years}>
@@ -37,7 +39,7 @@ function Months({ value, onPick }: Choice): ReactNode {
           const lastDay = lastDayOfMonth(year, index + 1);
           const month = monthName(lastDay);
           return (
-            <View key={month} style={styles.month}>
+            <View key={month} style={[styles.month, { flexBasis }]}>
               <Chip
                 role="radio"
                 label={`${lastDay.slice(5, 7)} · ${month.slice(0, 3)}`}
@@ -63,5 +65,5 @@ export function MonthSheet({ value, onPick, ...sheet }: Openable & Choice): Reac
 
 const styles = StyleSheet.create({
   years: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  month: { flexGrow: 1, flexBasis: '30%' },
+  month: { flexGrow: 1 },
 });

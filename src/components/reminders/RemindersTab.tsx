@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { FirstDownload } from '@/components/sync/FirstDownload';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,6 +9,7 @@ import { startAdding } from '@/hooks/navigation';
 import { useToday } from '@/hooks/useDates';
 import { useNextMorning } from '@/hooks/useReminders';
 import { useShownCards } from '@/hooks/useShownCards';
+import { useRoomyHeader } from '@/hooks/useTheme';
 import type { CalendarDate } from '@/lib/cards/calendarDate';
 import type { Card } from '@/lib/cards/card';
 import { bySoonestExpiry } from '@/lib/reminders/mornings';
@@ -22,9 +22,6 @@ import { RemindersHeader } from './RemindersHeader';
 import { ScheduleStatus } from './ScheduleStatus';
 
 type Shown = 'upcoming' | 'unreminded';
-
-// On a shorter screen, or with larger text, a fixed chart would leave the list too little room.
-const ROOMY_HEIGHT = 640;
 
 function upcomingLines(
   cards: readonly Card[],
@@ -77,7 +74,7 @@ export function RemindersTab({ announcedIds }: { announcedIds: readonly string[]
   const nextMorning = useNextMorning();
   const currency = useWalletStore((state) => state.preferences.primaryCurrency);
   const downloading = useSyncStore((state) => state.firstDownload !== null);
-  const { height, fontScale } = useWindowDimensions();
+  const roomy = useRoomyHeader();
   const [shown, setShown] = useState<Shown>('upcoming');
 
   const outlook = useMemo(() => outlookOf(cards, today, currency), [cards, today, currency]);
@@ -92,7 +89,6 @@ export function RemindersTab({ announcedIds }: { announcedIds: readonly string[]
   const charted =
     !downloading && outlook.months.some(({ primaryMinor, others }) => primaryMinor + others.length > 0);
   const chart = charted && <ExpiryChart months={outlook.months} currency={currency} />;
-  const roomy = height / fontScale >= ROOMY_HEIGHT;
   const gapCount = lines.unreminded.length;
   const segments = [
     { value: 'upcoming', label: 'Upcoming' },

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
-import { PlanMeter } from '@/components/billing/PlanMeter';
 import { TabHeader } from '@/components/ui/Header';
 import { syncSummary } from '@/lib/sync/statusText';
 import { usePresenceStore } from '@/stores/presenceStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { useSyncStore } from '@/stores/syncStore';
 
-export function SettingsHeader(): ReactNode {
+export function SettingsHeader({ children }: { children: ReactNode }): ReactNode {
   const email = useSessionStore((state) => state.account?.email);
   const { online, now } = usePresenceStore();
   const summary = useSyncStore((status) => syncSummary(status, online, now));
   return (
     <TabHeader title="Settings" summary={`${email}  ·  ${summary}`}>
-      <PlanMeter />
+      {children}
     </TabHeader>
   );
 }

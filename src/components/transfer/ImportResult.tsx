@@ -36,7 +36,7 @@ function Count({ label, value, alarming }: { label: string; value: number; alarm
       <Text variant="amount" color={alarming && value > 0 ? 'danger' : 'text'}>
         {value}
       </Text>
-      <Text variant="label" centered>
+      <Text variant="label" growth={1.4} centered>
         {label}
       </Text>
     </View>

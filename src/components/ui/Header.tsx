@@ -6,7 +6,8 @@ import { goBack } from '@/hooks/navigation';
 import { themedStyles } from '@/hooks/useTheme';
 import { IconButton } from './IconButton';
 import { Divider } from './Panel';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
+import { BAR_GROWTH } from './textStyles';
 
 type TabHeaderProps = {
   title: string;
@@ -35,11 +36,27 @@ export function TabHeader({ title, summary, actions, children }: TabHeaderProps)
           </Text>
           {actions}
         </View>
-        <Text color="muted">{summary}</Text>
+        <Text color="muted" growth={BAR_GROWTH}>
+          {summary}
+        </Text>
       </View>
       {children && <Divider />}
       {children}
     </View>
+  );
+}
+
+export function BarTitle(props: Pick<TextProps, 'color' | 'children'>): ReactNode {
+  return (
+    <Text
+      role="heading"
+      variant="title"
+      growth={BAR_GROWTH}
+      centered
+      numberOfLines={1}
+      style={useStyles().title}
+      {...props}
+    />
   );
 }
 
@@ -53,9 +70,7 @@ export function Header({ title, action, onBack = goBack }: HeaderProps): ReactNo
       style={[styles.slab, styles.pushed, styles.line, { paddingTop: useSafeAreaInsets().top + space.sm }]}
     >
       <IconButton icon="chevron-back" label="Back" size={26} onPress={onBack} />
-      <Text role="heading" variant="title" centered numberOfLines={1} style={styles.title}>
-        {title}
-      </Text>
+      <BarTitle>{title}</BarTitle>
       <View style={styles.action}>{action}</View>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space, TOUCH_SIZE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { themedStyles, useLargeText } from '@/hooks/useTheme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -14,8 +14,9 @@ type Props<T> = {
 
 export function Segments<T extends string>({ label, options, value, onChange }: Props<T>): ReactNode {
   const styles = useStyles();
+  const abreast = !useLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={[styles.track, abreast && styles.line]}>
       {options.map((option) => {
         const checked = option.value === value;
         return (
@@ -24,7 +25,7 @@ export function Segments<T extends string>({ label, options, value, onChange }: 
             role="radio"
             aria-checked={checked}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, checked && styles.checked]}
+            style={[styles.segment, abreast && styles.share, checked && styles.checked]}
           >
             <Text variant="rowTitle" color={checked ? 'text' : 'muted'} centered>
               {option.label}
@@ -37,10 +38,11 @@ export function Segments<T extends string>({ label, options, value, onChange }: 
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radius.row, backgroundColor: colors.border },
+  track: { borderRadius: radius.row, backgroundColor: colors.border },
+  line: { flexDirection: 'row' },
+  share: { flex: 1 },
   // The track's rim is each segment's own border, so that all of its height takes the touch.
   segment: {
-    flex: 1,
     minHeight: TOUCH_SIZE,
     justifyContent: 'center',
     padding: space.xs,

@@ -26,6 +26,7 @@ import { Divider } from './Panel';
 import { CountSheets } from './SheetStage';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { BAR_GROWTH } from './textStyles';
 
 export type Openable = {
   open: boolean;
@@ -137,7 +138,9 @@ function SheetLayer({
                   </Text>
                   {!pinned && (
                     <Tappable onPress={dismiss} style={styles.close}>
-                      <Text color="muted">{closeLabel}</Text>
+                      <Text color="muted" growth={BAR_GROWTH}>
+                        {closeLabel}
+                      </Text>
                     </Tappable>
                   )}
                 </View>

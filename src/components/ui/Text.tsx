@@ -2,22 +2,38 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
-import { growthOf, textStyles, type TextVariant } from './textStyles';
+import { growthOf, styleOf, textStyles, type TextVariant } from './textStyles';
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   bold?: boolean;
   centered?: boolean;
+  /** The most that the user's text size may enlarge it, where the variant's own limit is too much. */
+  growth?: number;
 };
 
-export function Text({ variant = 'body', color, bold, centered, style, ...rest }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color,
+  bold,
+  centered,
+  growth,
+  style,
+  ...rest
+}: TextProps): ReactNode {
   const colors = useColors();
   const tint = { color: colors[color ?? (variant === 'label' ? 'muted' : 'text')] };
   return (
     <NativeText
-      maxFontSizeMultiplier={growthOf(variant)}
-      style={[styles[variant], bold && styles.bold, centered && styles.centered, tint, style]}
+      maxFontSizeMultiplier={growth ?? growthOf(variant)}
+      style={[
+        growth ? styleOf(variant, growth) : styles[variant],
+        bold && styles.bold,
+        centered && styles.centered,
+        tint,
+        style,
+      ]}
       {...rest}
     />
   );
