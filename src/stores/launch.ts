@@ -1,4 +1,5 @@
 import { hideFromAppSwitcher } from '@/device/appSwitcher';
+import { acquireStorageLock } from '@/device/storageLock';
 import { together } from '@/lib/together';
 import { keepSessionFresh } from '@/lib/supabase/auth';
 import { lockIfWanted } from './appLock';
@@ -14,6 +15,7 @@ import { clearLeftovers } from './signOut';
 import { syncNow } from './syncStore';
 
 async function resume(): Promise<void> {
+  if (!(await acquireStorageLock())) return useSessionStore.setState({ phase: 'storage-in-use' });
   await clearLeftovers();
   const [account, key] = await Promise.all([keptAccount.read(), keptKey.read(), loadDeviceSettings()]);
   useSessionStore.setState({ account });
@@ -41,11 +43,12 @@ export function launch(): () => void {
   hideFromAppSwitcher().catch(() => undefined);
   if (useSessionStore.getState().phase === 'starting') void resumeSession();
   return together(
-    watchPresence(),
     watchPlan(),
     watchReminders(),
     watchPhotos(),
     onPresenceChange('foreground', onForeground),
     onPresenceChange('online', (online) => online && void syncNow()),
+    // Must be last: it emits the current foreground state synchronously to the subscribers above.
+    watchPresence(),
   );
 }

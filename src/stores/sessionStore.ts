@@ -10,6 +10,8 @@ import { openWallet } from './walletStore';
 export type Phase =
   | 'starting'
   | 'start-failed'
+  /** Another app instance holds the storage lock. */
+  | 'storage-in-use'
   | 'signed-out'
   /** Signed in, but the server has not yet said whether the account has a vault. */
   | 'vault-unknown'

@@ -94,3 +94,15 @@ test('a row altered on the server changes no card, and the user is told', async 
   await expect(stackedCard(page, 'Bookshop')).toBeVisible();
   expect(await cardsOnServer(account)).toMatchObject([{ id, balanceMinor: 5000 }]);
 });
+
+test('a second tab opens the wallet only after the first tab closes', async ({ walletWith }) => {
+  const { page: firstTab, account } = await walletWith([sampleCard()]);
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto(firstTab.url());
+  await expect(secondTab.getByText('Spendby is open in another tab')).toBeVisible();
+
+  await firstTab.close();
+  await button(secondTab, 'Try again').click();
+  await unlock(secondTab, account.passphrase);
+  await expect(stackedCard(secondTab, 'Bookshop')).toBeVisible();
+});

@@ -34,6 +34,15 @@ export function RunningApp(): ReactNode {
       />
     );
   }
+  if (phase === 'storage-in-use') {
+    return (
+      <FailureScreen
+        title="Spendby is open in another tab"
+        message="Use that tab, or close it and try again here."
+        onRetry={resumeSession}
+      />
+    );
+  }
   return (
     <>
       <SheetStage hidden={locked}>

@@ -108,7 +108,6 @@ export class Vault {
     return this.exclusive(() => this.commit(plan(), 'sync'));
   }
 
-  /** Read once, before the records: another browser tab can move the stored cursor past rows that this one lacks. */
   syncNote(): string | null {
     return this.note;
   }
