@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { space, type Tone } from '@/constants/theme';
 import { useDateFormat, useToday } from '@/hooks/useDates';
+import { useLargeText } from '@/hooks/useTheme';
 import { localDateOf } from '@/lib/cards/calendarDate';
 import type { Card } from '@/lib/cards/card';
 import type { HistoryRow } from '@/lib/cards/ledger';
@@ -34,18 +35,21 @@ function Entry({ row, onUndo }: { row: HistoryRow; onUndo?: () => void }): React
   const today = useToday();
   const format = useDateFormat();
   const day = localDateOf(row.at);
-  const after = formatMoney(row.balanceAfterMinor, row.currency);
+  const balanceText = formatMoney(row.balanceAfterMinor, row.currency);
+  // At large font scales a trailing amount can take the row's full width, so it moves into the subtitle.
+  const isLargeText = useLargeText();
+  const subtitleParts = [day === today ? 'Today' : format(day), isLargeText && `${balanceText} left`, row.note];
   return (
     <Row
       leading={<IconTile {...MARKS[row.kind]} size={26} />}
       title={titleOf(row)}
-      subtitle={[day === today ? 'Today' : format(day), row.note].filter(Boolean).join(' · ')}
+      subtitle={subtitleParts.filter(Boolean).join(' · ')}
       trailing={
         <View style={styles.trailing}>
           {onUndo && (
             <IconButton icon="arrow-undo-outline" color="brand" size={20} label="Undo" onPress={onUndo} />
           )}
-          <Text variant="rowTitle">{after}</Text>
+          {!isLargeText && <Text variant="rowTitle">{balanceText}</Text>}
         </View>
       }
     />

@@ -9,7 +9,7 @@ import { space } from '@/constants/theme';
 import type { CardFormState } from '@/hooks/useCardForm';
 import { useTextField } from '@/hooks/useTextField';
 import { useColumnWidth } from '@/hooks/useTheme';
-import { BARCODE_FORMATS, BARCODE_NAMES, fitBarcode } from '@/lib/cards/barcode';
+import { BARCODE_FORMATS, BARCODE_NAMES, fitBarcode, numberAsBarcode } from '@/lib/cards/barcode';
 import { MAX_LENGTH } from '@/lib/cards/cardRules';
 import { VERBATIM } from './BasicsPanel';
 
@@ -28,6 +28,7 @@ export function BarcodePanel({ form }: { form: CardFormState }): ReactNode {
         label="Barcode value"
         {...field}
         {...VERBATIM}
+        keyboardType="ascii-capable"
         autoCapitalize="none"
         warning={form.doubtAbout('barcodeValue')}
       />
@@ -37,7 +38,7 @@ export function BarcodePanel({ form }: { form: CardFormState }): ReactNode {
           compact
           icon="barcode-outline"
           label="Use the card number"
-          onPress={() => form.change({ barcodeValue: cardNumber.replace(/\s/g, '') })}
+          onPress={() => form.change({ barcodeValue: numberAsBarcode(cardNumber) })}
         />
       )}
       <FieldFrame label="Barcode format" warning={fitted.notice ?? form.doubtAbout('barcodeFormat')}>

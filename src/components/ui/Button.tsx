@@ -48,7 +48,7 @@ export function Button({
       {...rest}
     >
       {split && <View style={styles.block}>{sign}</View>}
-      <View style={styles.face}>
+      <View style={[styles.face, split && styles.splitFace]}>
         {!split && sign}
         <Text variant={small || !filled ? 'rowTitle' : 'control'} color={color} centered style={styles.label}>
           {label}
@@ -59,7 +59,7 @@ export function Button({
 }
 
 const useStyles = themedStyles((colors) => ({
-  button: { minHeight: 52, flexDirection: 'row', borderRadius: radius.control, overflow: 'hidden' },
+  button: { minHeight: 52, flexDirection: 'row', justifyContent: 'center', borderRadius: radius.control, overflow: 'hidden' },
   small: { minHeight: TOUCH_SIZE },
   primary: { backgroundColor: colors.brandFill },
   danger: { backgroundColor: colors.dangerFill },
@@ -68,7 +68,6 @@ const useStyles = themedStyles((colors) => ({
   disabled: { opacity: 0.55 },
   block: { width: 52, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.brandDeep },
   face: {
-    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -77,5 +76,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
+  // Only the split variant sets flexGrow: in Yoga, a growing child stretches a content-sized parent to full width.
+  splitFace: { flexGrow: 1 },
   label: { flexShrink: 1 },
 }));

@@ -24,6 +24,8 @@ export function Screen({ header, footer, scrolls = true, children }: Props): Rea
       {header}
       {scrolls ? (
         <KeyboardAwareScrollView
+          // Allows keyboard scrolling when the content has no focusable element.
+          tabIndex={0}
           bottomOffset={footerHeight + space.xl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && { paddingBottom: insets.bottom + space.lg }]}

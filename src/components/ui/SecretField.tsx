@@ -8,6 +8,8 @@ export function SecretField(props: FieldProps): ReactNode {
   return (
     <Field
       secureTextEntry={!shown}
+      // This keyboardType disables iOS smart punctuation, which would rewrite quotes and dashes in visible text.
+      keyboardType="ascii-capable"
       autoCapitalize="none"
       autoCorrect={false}
       spellCheck={false}
