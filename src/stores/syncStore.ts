@@ -6,6 +6,11 @@ import { server } from './services';
 
 export const useSyncStore = create<SyncStatus>(() => IDLE_STATUS);
 
+/** The number of local changes that the server does not hold: queued and rejected writes. */
+export function countUnsyncedChanges({ waiting, refusedIds }: SyncStatus): number {
+  return waiting + refusedIds.length;
+}
+
 let syncer: Syncer | null = null;
 
 export function startSync(vault: Vault, isNew: boolean): void {

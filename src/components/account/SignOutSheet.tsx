@@ -7,10 +7,10 @@ import { counted } from '@/lib/words';
 import { usePhotoStore } from '@/stores/photoStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { signOut } from '@/stores/signOut';
-import { useSyncStore } from '@/stores/syncStore';
+import { countUnsyncedChanges, useSyncStore } from '@/stores/syncStore';
 
 function UnsentWarning(): ReactNode {
-  const changes = useSyncStore(({ waiting, refusedIds }) => waiting + refusedIds.length);
+  const changes = useSyncStore(countUnsyncedChanges);
   const unsent = changes + usePhotoStore((state) => state.waiting);
   const sealed = useSessionStore((state) => state.phase === 'sealed');
   if (sealed)

@@ -9,12 +9,12 @@ import { useSheets } from '@/hooks/useSheets';
 import { currencyOf } from '@/lib/cards/currencies';
 import { counted, listed } from '@/lib/words';
 import { usePhotoStore } from '@/stores/photoStore';
-import { syncNow, useSyncStore } from '@/stores/syncStore';
+import { countUnsyncedChanges, syncNow, useSyncStore } from '@/stores/syncStore';
 import { toastFailure } from '@/stores/toastStore';
 import { useWalletStore, wallet } from '@/stores/walletStore';
 
 function SyncRow(): ReactNode {
-  const changes = useSyncStore(({ waiting, refusedIds }) => waiting + refusedIds.length);
+  const changes = useSyncStore(countUnsyncedChanges);
   const photos = usePhotoStore((state) => state.waiting);
   const sync = useAction(() => syncNow({ full: true }));
   const unsent = [

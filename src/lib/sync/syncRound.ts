@@ -1,3 +1,4 @@
+import { DAY_MS } from '../cards/calendarDate';
 import { ServerError } from '../serverError';
 import { chunk, mapInBatches, type OnProgress } from '../tasks';
 import type { SealedRow } from '../vault/recordCipher';
@@ -7,7 +8,7 @@ import { isSameRow, resolveRow } from './merge';
 import type { Page, Remote } from './remote';
 import { parseSyncNote, type SyncNote } from './syncNote';
 
-const COMPARE_EVERY_MS = 7 * 86_400_000;
+const COMPARE_EVERY_MS = 7 * DAY_MS;
 const LONG_AGO = 0;
 const PUSH_BATCH = 200;
 // Past this many pushes that met a conflict, another phone is still writing, and a retry follows.
