@@ -38,7 +38,11 @@ function Entry({ row, onUndo }: { row: HistoryRow; onUndo?: () => void }): React
   const balanceText = formatMoney(row.balanceAfterMinor, row.currency);
   // At large font scales a trailing amount can take the row's full width, so it moves into the subtitle.
   const isLargeText = useLargeText();
-  const subtitleParts = [day === today ? 'Today' : format(day), isLargeText && `${balanceText} left`, row.note];
+  const subtitleParts = [
+    day === today ? 'Today' : format(day),
+    isLargeText && `${balanceText} left`,
+    row.note,
+  ];
   return (
     <Row
       leading={<IconTile {...MARKS[row.kind]} size={26} />}

@@ -59,7 +59,13 @@ export function Button({
 }
 
 const useStyles = themedStyles((colors) => ({
-  button: { minHeight: 52, flexDirection: 'row', justifyContent: 'center', borderRadius: radius.control, overflow: 'hidden' },
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
   small: { minHeight: TOUCH_SIZE },
   primary: { backgroundColor: colors.brandFill },
   danger: { backgroundColor: colors.dangerFill },

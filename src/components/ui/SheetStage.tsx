@@ -21,7 +21,11 @@ export function SheetStage({
 }): ReactNode {
   const [openSheets, setOpenSheets] = useState(0);
   return (
-    <View collapsable={false} style={[StyleSheet.absoluteFill, hidden && styles.hidden]} {...outOfReach(hidden)}>
+    <View
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, hidden && styles.hidden]}
+      {...outOfReach(hidden)}
+    >
       <CountSheets value={setOpenSheets}>
         <PortalProvider>
           <View collapsable={false} style={styles.screens} {...outOfReach(openSheets > 0)}>
