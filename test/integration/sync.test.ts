@@ -65,6 +65,13 @@ describe('a phone that is up to date', () => {
     expect(JSON.parse(network.mock.calls[1][1].body).writes).toHaveLength(1);
   });
 
+  test('refreshes an access token that the server rejects as expired', async () => {
+    network.mockResolvedValueOnce(Response.json({ message: 'JWT expired' }, { status: 401 }));
+    await sync();
+    const requestPaths = network.mock.calls.map(([url]) => new URL(url).pathname);
+    expect(requestPaths).toEqual(['/rest/v1/vault_records', '/auth/v1/token', '/rest/v1/vault_records']);
+  });
+
   test.each([
     ['no connection', 'unreachable', () => Promise.reject(new TypeError('Network request failed'))],
     ["a hotel's sign-in page", 'failed', async () => new Response('<html>Welcome</html>')],
@@ -72,7 +79,6 @@ describe('a phone that is up to date', () => {
     ['an empty list with no count', 'failed', async () => Response.json([])],
     ['JSON of another shape', 'failed', async () => Response.json({ rows: 3 })],
     ['an outage', 'failed', async () => new Response('', { status: 503 })],
-    ['a refused token', 'signed-out', async () => Response.json({ message: 'JWT expired' }, { status: 401 })],
   ])('takes %s for "%s" and changes nothing', async (_, trouble, answer) => {
     const before = wallet.snapshot;
     network.mockImplementationOnce(answer);

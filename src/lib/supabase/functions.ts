@@ -2,7 +2,7 @@ import { FunctionsHttpError } from '@supabase/supabase-js';
 import { ServerError, type ServerTrouble } from '../serverError';
 import { UserError } from '../userError';
 import type { Server } from './client';
-import { inTime, requireSession } from './request';
+import { inTime, sendAuthenticatedRequest } from './request';
 
 type Call = {
   name: string;
@@ -16,18 +16,22 @@ type Call = {
 const TROUBLES: Record<number, ServerTrouble> = { 401: 'signed-out', 410: 'account-gone' };
 
 /** Calls an Edge Function as this user. Unlike the SDK's own timeout, the deadline covers the wait for a token. */
-export function callFunction(
+export async function callFunction(
   server: Server,
   userId: string,
   { name, deadlineMs, body, signal, refusals = {} }: Call,
 ): Promise<unknown> {
-  async function call(): Promise<unknown> {
-    await requireSession(server, userId);
+  async function invokeFunction(): Promise<{ data: unknown; ok: boolean; status: number }> {
     const { data, error, response } = await server.functions.invoke<unknown>(name, { body, signal });
-    if (!error) return data;
-    if (!(error instanceof FunctionsHttpError) || !response) throw new ServerError('unreachable');
-    const refusal = refusals[response.status];
-    throw refusal ? new UserError(refusal) : new ServerError(TROUBLES[response.status] ?? 'failed');
+    const isTransportError = error && !(error instanceof FunctionsHttpError);
+    if (isTransportError || !response) throw new ServerError('unreachable');
+    return { data, ok: response.ok, status: response.status };
   }
-  return inTime(call(), deadlineMs);
+  const { data, ok, status } = await inTime(
+    sendAuthenticatedRequest(server, userId, invokeFunction),
+    deadlineMs,
+  );
+  if (ok) return data;
+  const refusal = refusals[status];
+  throw refusal ? new UserError(refusal) : new ServerError(TROUBLES[status] ?? 'failed');
 }

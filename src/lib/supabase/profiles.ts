@@ -3,7 +3,7 @@ import { UserError } from '../userError';
 import { FORMAT } from '../vault/format';
 import type { KeyProfile } from '../vault/keys';
 import type { Server } from './client';
-import { dataOf, inTime, requireSession } from './request';
+import { dataOf, inTime, sendAuthenticatedRequest } from './request';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -22,12 +22,14 @@ function wrappingOf({ keySalt, keyCheck, wrappedKey, keyProof }: KeyProfile): Re
 
 /** Null when the signed-in user has no vault yet. */
 export async function fetchProfile(server: Server, userId: string): Promise<KeyProfile | null> {
-  await requireSession(server, userId);
-  const query = server
-    .from('profiles')
-    .select('format,key_id,key_salt,key_check,wrapped_key,key_proof')
-    .eq('id', userId);
-  const [row] = dataOf(await inTime(query.retry(false)), z.array(profileShape));
+  const reply = await sendAuthenticatedRequest(server, userId, () => {
+    const query = server
+      .from('profiles')
+      .select('format,key_id,key_salt,key_check,wrapped_key,key_proof')
+      .eq('id', userId);
+    return inTime(query.retry(false));
+  });
+  const [row] = dataOf(reply, z.array(profileShape));
   if (!row) return null;
   if (row.format !== FORMAT)
     throw new UserError('This wallet needs a newer Spendby. Update the app to open it.');
@@ -43,9 +45,10 @@ export async function fetchProfile(server: Server, userId: string): Promise<KeyP
 
 /** False when the account already has a vault, as when another phone was quicker. That one is never replaced. */
 export async function createProfile(server: Server, profile: KeyProfile): Promise<boolean> {
-  await requireSession(server, profile.userId);
   const row = { id: profile.userId, format: FORMAT, key_id: profile.keyId, ...wrappingOf(profile) };
-  const reply = await inTime(server.from('profiles').insert(row));
+  const reply = await sendAuthenticatedRequest(server, profile.userId, () =>
+    inTime(server.from('profiles').insert(row)),
+  );
   if (reply.error?.code === UNIQUE_VIOLATION) return false;
   dataOf(reply, z.unknown());
   return true;
@@ -57,11 +60,13 @@ export async function replaceProfile(
   current: KeyProfile,
   next: KeyProfile,
 ): Promise<boolean> {
-  await requireSession(server, current.userId);
-  const update = server
-    .from('profiles')
-    .update(wrappingOf(next))
-    .eq('id', current.userId)
-    .eq('key_salt', current.keySalt);
-  return dataOf(await inTime(update.select('id')), z.array(z.unknown())).length === 1;
+  const reply = await sendAuthenticatedRequest(server, current.userId, () => {
+    const update = server
+      .from('profiles')
+      .update(wrappingOf(next))
+      .eq('id', current.userId)
+      .eq('key_salt', current.keySalt);
+    return inTime(update.select('id'));
+  });
+  return dataOf(reply, z.array(z.unknown())).length === 1;
 }

@@ -3,7 +3,7 @@ import { ServerError } from '../serverError';
 import type { Remote } from '../sync/remote';
 import type { VaultKey } from '../vault/keys';
 import type { Server } from './client';
-import { dataOf, inTime, requireSession } from './request';
+import { dataOf, inTime, sendAuthenticatedRequest } from './request';
 
 export const PAGE_SIZE = 500;
 // A full page is about half a megabyte, which a poor connection needs this long for.
@@ -29,25 +29,24 @@ const outcomesShape = z.array(
 export function remoteRecords(server: Server, { userId, keyId }: Omit<VaultKey, 'secret'>): Remote {
   return {
     async pull(fromSeq) {
-      await requireSession(server, userId);
-      const query = server
-        .from('vault_records')
-        .select('id:record_id,format,version,deleted,nonce,ciphertext,seq', { count: 'exact' })
-        .eq('user_id', userId)
-        .gte('seq', fromSeq)
-        .order('seq')
-        .limit(PAGE_SIZE)
-        .retry(false);
-      const reply = await inTime(query, TRANSFER_DEADLINE_MS);
+      const reply = await sendAuthenticatedRequest(server, userId, () => {
+        const query = server
+          .from('vault_records')
+          .select('id:record_id,format,version,deleted,nonce,ciphertext,seq', { count: 'exact' })
+          .eq('user_id', userId)
+          .gte('seq', fromSeq)
+          .order('seq')
+          .limit(PAGE_SIZE)
+          .retry(false);
+        return inTime(query, TRANSFER_DEADLINE_MS);
+      });
       const rows = dataOf(reply, pageShape);
       if (reply.count === null) throw new ServerError('failed');
       return { rows, total: reply.count };
     },
     async push(writes) {
-      await requireSession(server, userId);
-      const reply = await inTime(
-        server.rpc('push_records', { vault_key_id: keyId, writes }),
-        TRANSFER_DEADLINE_MS,
+      const reply = await sendAuthenticatedRequest(server, userId, () =>
+        inTime(server.rpc('push_records', { vault_key_id: keyId, writes }), TRANSFER_DEADLINE_MS),
       );
       return dataOf(reply, outcomesShape);
     },
