@@ -16,6 +16,7 @@ import { useWalletStore, wallet } from '@/stores/walletStore';
 export const GAP_REASONS: Record<Gap, string> = {
   archived: 'The card is archived',
   empty: 'Nothing is left to spend',
+  'balance-conflict': 'Its balance needs checking',
   'never-expires': 'The card doesn’t expire',
   'no-expiry': 'No expiry date',
   expired: 'The card has expired',

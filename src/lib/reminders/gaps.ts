@@ -3,13 +3,24 @@ import { REMINDER_OFFSETS, type Card, type ReminderOffset } from '../cards/card'
 import { remindersFrom, type Timing } from './mornings';
 
 /** Why a card has no reminder to come. */
-export type Gap = 'archived' | 'empty' | 'never-expires' | 'no-expiry' | 'expired' | 'no-offsets' | 'passed';
+export type Gap =
+  | 'archived'
+  | 'empty'
+  | 'balance-conflict'
+  | 'never-expires'
+  | 'no-expiry'
+  | 'expired'
+  | 'no-offsets'
+  | 'passed';
 
 export function gapOf(
-  card: Timing & Pick<Card, 'neverExpires'>,
+  card: Timing & Pick<Card, 'neverExpires' | 'needsBalanceCheck'>,
   today: CalendarDate,
   nextMorning: number,
 ): Gap | null {
+  // Conflicting entries, such as one spend recorded on two devices, can fold to 0 while the real balance is positive.
+  const hasUpcomingExpiry = card.expiresOn !== null && card.expiresOn >= today;
+  if (card.status === 'empty' && card.needsBalanceCheck && hasUpcomingExpiry) return 'balance-conflict';
   if (card.status !== 'active') return card.status;
   if (card.expiresOn === null) return card.neverExpires ? 'never-expires' : 'no-expiry';
   if (card.expiresOn < today) return 'expired';

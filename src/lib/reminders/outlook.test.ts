@@ -74,6 +74,16 @@ test('each card that may hold money and has no reminder to come is listed with i
   ]);
 });
 
+test('a card emptied by conflicting balance entries is listed as having no reminder', () => {
+  const card = expiringIn(20, { status: 'empty', balanceMinor: 0, needsBalanceCheck: true });
+  expect(unremindedAmong([card], TODAY, TOMORROW)).toEqual([{ card, gap: 'balance-conflict' }]);
+});
+
+test('a card emptied by conflicting balance entries is not listed after its expiry', () => {
+  const card = expiringIn(-1, { status: 'empty', balanceMinor: 0, needsBalanceCheck: true });
+  expect(unremindedAmong([card], TODAY, TOMORROW)).toEqual([]);
+});
+
 test.each([
   [3, [30], [1]],
   [20, [30], [14]],

@@ -49,16 +49,17 @@ export function agendaOf(cards: readonly Card[], today: CalendarDate): AgendaDay
 
 export type Unreminded = { card: Card; gap: Gap };
 
+const GAPS_WITHOUT_RISK: readonly Gap[] = ['archived', 'empty', 'never-expires'];
+
 /** The cards that may hold money and have no reminder to come, the most urgent first. */
 export function unremindedAmong(
   cards: readonly Card[],
   today: CalendarDate,
   nextMorning: number,
 ): Unreminded[] {
-  const atRisk = cards.filter(({ status, neverExpires }) => status === 'active' && !neverExpires);
-  return inStackOrder(atRisk, today).flatMap((card) => {
+  return inStackOrder(cards, today).flatMap((card) => {
     const gap = gapOf(card, today, nextMorning);
-    return gap ? [{ card, gap }] : [];
+    return gap && !GAPS_WITHOUT_RISK.includes(gap) ? [{ card, gap }] : [];
   });
 }
 
