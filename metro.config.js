@@ -8,11 +8,23 @@ config.cacheVersion = [process.env.EXPO_PUBLIC_SUPABASE_URL, process.env.EXPO_PU
   ' ',
 );
 
-// Development and test builds get the billing sandbox. Nothing imports it, so no other build can hold it.
-if (process.env.SPENDBY_SANDBOX === '1') {
-  const sandbox = path.join(__dirname, 'dev/sandbox/billing.ts');
-  config.resolver.resolveRequest = (context, name, platform) =>
-    context.resolveRequest(context, name === '@/device/billing' ? sandbox : name, platform);
+const SOURCE_DIRECTORY = path.join(__dirname, 'src');
+
+function getAliasedModuleName(moduleName, importerPath, platform) {
+  // Development and test builds get the billing sandbox. Nothing imports it, so no other build can contain it.
+  if (moduleName === '@/device/billing' && process.env.SPENDBY_SANDBOX === '1') {
+    return path.join(__dirname, 'dev/sandbox/billing.ts');
+  }
+  // Hermes has no JIT, so native builds encode records and photos with the API-compatible C++ implementation.
+  if (moduleName === 'base64-js' && platform !== 'web' && importerPath.startsWith(SOURCE_DIRECTORY)) {
+    return 'react-native-quick-base64';
+  }
+  return moduleName;
 }
+
+config.resolver.resolveRequest = (context, moduleName, platform) => {
+  const aliasedName = getAliasedModuleName(moduleName, context.originModulePath, platform);
+  return context.resolveRequest(context, aliasedName, platform);
+};
 
 module.exports = config;
