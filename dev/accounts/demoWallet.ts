@@ -71,7 +71,7 @@ export function demoCards(): NewCard[] {
     ),
     card('Home & Garden', '6280551047720038115', [[13, 15000]], {
       pin: '0042',
-      expiresOn: inDays(174),
+      expiresOn: inDays(140),
       notes: 'From Gran, for the new flat. In store only.',
     }),
     card(

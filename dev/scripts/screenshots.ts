@@ -10,7 +10,7 @@ import { newPhone } from '../web/drive';
 
 const IN_README: Record<string, string[]> = {
   light: ['wallet', 'reminders', 'card', 'form'],
-  dark: ['welcome', 'spend', 'import-preview', 'settings'],
+  dark: ['welcome', 'card-reminders', 'spend', 'import-preview'],
 };
 
 const fileOf = (look: string, stop: string): string =>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Monogram } from '@/components/card/CardSurface';
 import { badgeOf, balanceText } from '@/components/card/cardWords';
 import { DeleteCardSheet } from '@/components/card/DeleteCardSheet';
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { RowPanel, SectionLabel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -38,10 +38,10 @@ export function SpareCards(): ReactNode {
               title={card.retailer}
               subtitle={`${badgeOf(card, today)?.label} · ${balanceText(card)}`}
               trailing={
-                <Button
-                  variant="link"
-                  label="Delete"
-                  aria-label={`Delete ${card.retailer}`}
+                <IconButton
+                  icon="trash-outline"
+                  color="danger"
+                  label={`Delete ${card.retailer}`}
                   onPress={() => setDeleting(card)}
                 />
               }
