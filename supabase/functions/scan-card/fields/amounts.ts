@@ -9,6 +9,9 @@ const CODES = 'USD EUR GBP CAD AUD NZD CHF JPY SEK NOK DKK PLN CZK HUF MXN BRL I
   ' ',
 );
 
+const DOLLARS = ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD'];
+const PESOS = ['MXN', 'ARS', 'CLP', 'COP'];
+
 const SIGNS: Record<string, string[]> = {
   ...Object.fromEntries(CODES.map((code) => [code, [code]])),
   US$: ['USD'],
@@ -19,13 +22,18 @@ const SIGNS: Record<string, string[]> = {
   NZ$: ['NZD'],
   MX$: ['MXN'],
   R$: ['BRL'],
-  $: ['USD', 'CAD', 'AUD', 'NZD', 'SGD', 'HKD', 'MXN', 'ARS', 'CLP', 'COP'],
+  $: [...DOLLARS, ...PESOS],
+  DOLLARS,
+  PESOS,
   '€': ['EUR'],
   // No card is worth only cents, so this is a misread €.
   '¢': ['EUR'],
   EURO: ['EUR'],
   EUROS: ['EUR'],
   '£': ['GBP'],
+  POUNDS: ['GBP'],
+  FRANKEN: ['CHF'],
+  FRANCS: ['CHF'],
   '¥': ['JPY', 'CNY'],
   KR: ['SEK', 'NOK', 'DKK', 'ISK'],
 };
@@ -40,6 +48,8 @@ const SIGN_FIRST = new RegExp(
   'gi',
 );
 const SIGN_LAST = new RegExp(String.raw`(?<![\w.,-])${NUMBER} {0,2}(${SIGN})(?![\w-])`, 'gi');
+// "Fr." also abbreviates Friday, so opening hours such as "Mo. - Fr. 9.00 - 18.00" must not match.
+const SWISS_FRANCS = /(?<![\w-]|- |bis )S?Fr\.? ?(\d{1,4})\.(?:-|(\d\d))(?![\d.]| ?(?:-|bis) ?\d| Uhr)/g;
 const S_FOR_DOLLAR = /(?<=^|[a-z:] )[S§](\d{0,2}[05]|\d{1,3}(?=\.))(?:\.(\d\d))?$/g;
 const UNSIGNED = /(?<![\w.,-])(\d{1,4})[.,](\d\d)(?![\w-]|[.,]\d)/g;
 
@@ -48,8 +58,16 @@ function amount(whole = '', decimals = '', sign = ''): Omit<PrintedAmount, keyof
   return { type: 'amount', major, currencies: SIGNS[sign.toUpperCase()] ?? [] };
 }
 
+/** The currencies that the first currency sign in `text` can mean, as in the label "Balance (EUR)". */
+export function findCurrencies(text: string): string[] {
+  const words = text.toUpperCase().split(/[ ():]+/);
+  return words.map((word) => SIGNS[word]).find(Boolean) ?? [];
+}
+
 export function amountsIn(row: Row): PrintedAmount[] {
-  const signLast = spansIn(row, row.text, SIGN_LAST, ([, whole, decimals, sign]) =>
+  // A line break can separate a number from its currency.
+  const wrappedText = `${row.text} ${row.runsOn.replace(/(\S ?)?\d.*/, '')}`;
+  const signLast = spansIn(row, wrappedText, SIGN_LAST, ([, whole, decimals, sign]) =>
     amount(whole, decimals, sign),
   );
   return withoutOverlaps([
@@ -59,6 +77,7 @@ export function amountsIn(row: Row): PrintedAmount[] {
       amount(whole, decimals, code || sign),
     ),
     ...signLast,
+    ...spansIn(row, row.text, SWISS_FRANCS, ([, whole, decimals]) => amount(whole, decimals, 'CHF')),
     ...spansIn(row, row.text, S_FOR_DOLLAR, ([, whole, decimals]) => ({
       ...amount(whole, decimals, '$'),
       confidence: IN_DOUBT,

@@ -24,12 +24,14 @@ const GROUP = [
 const GROUPS = new RegExp(String.raw`(?<![\p{L}\d])(?:${GROUP})(?:(?: ?-{1,2} ?| )(?:${GROUP}))*`, 'gu');
 
 const WITHOUT_DIGITS = /^\w{4,}([- ]\w{4,}){2,}$|^\w{8,}$/;
+/** The payment card on a receipt, as in "XXXX XXXX XXXX 4242". */
+const MASKED_NUMBER = /X{4}/i;
 const PHONE_NUMBER = /^(1[- ])?\d{3}-\d{3}-\d{4}$|^0\d( \d\d){4}$/;
 const INTERNATIONAL_PHONE_NUMBER = /\+\d[\d ]{8,14}\d(?![\d ]*\d)/g;
 
 function codeOf([printed = '']: string[]): Omit<PrintedCode, keyof Span> | undefined {
   const text = printed.replaceAll(' ', '').replace(/-+/g, '-');
-  if (text.length < SHORTEST || PHONE_NUMBER.test(printed)) return undefined;
+  if (text.length < SHORTEST || PHONE_NUMBER.test(printed) || MASKED_NUMBER.test(text)) return undefined;
   if (!/\d/.test(text) && !WITHOUT_DIGITS.test(printed)) return undefined;
   const letters = text.replace(/[\d-]/g, '');
   // A B or an S may well belong in a short code. Issuers avoid O and I, for this very reason.

@@ -5,6 +5,7 @@ import type { DateOrder, PrintedDate } from './dates.ts';
 import { found, type Found } from './found.ts';
 import type { Row } from './rows.ts';
 import { valuesOf, type Value } from './values.ts';
+import { PROMOTION } from './vocabulary.ts';
 
 export type DateClues = { rows: Row[]; hints: ScanHints; currency?: string; today: string };
 
@@ -42,8 +43,11 @@ export function findExpiry(values: Value[], clues: DateClues): Found<string> | u
   const candidates = dates.flatMap((date) => {
     const day = dayMeant(date, shown, likelyOrder(clues));
     const isLabelled = date.label?.kind === 'expiry';
+    const isPromotion = PROMOTION.test(date.row.folded);
     // The other dates on a card, of order and issue, are past. So one ahead is an expiry whose label was not read.
-    return day && (isLabelled || (!date.label && day.value > clues.today)) ? { ...day, isLabelled } : [];
+    return day && (isLabelled || (!date.label && day.value > clues.today))
+      ? { ...day, isLabelled, isPromotion }
+      : [];
   });
   const labelled = candidates.filter(({ isLabelled }) => isLabelled);
   const [best] = ranked(labelled.length > 0 ? labelled : candidates, ({ value }) => Date.parse(value));
@@ -52,6 +56,6 @@ export function findExpiry(values: Value[], clues: DateClues): Found<string> | u
   return found(
     best.value,
     best.confidence,
-    isOdd || !best.isLabelled || labelled.some(({ value }) => value !== best.value),
+    isOdd || best.isPromotion || !best.isLabelled || labelled.some(({ value }) => value !== best.value),
   );
 }

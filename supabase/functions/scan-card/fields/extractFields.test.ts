@@ -88,6 +88,18 @@ test.each([
   'A fee of\n$2.95 applies.',
   'Load any value from $10 - $500',
   'ZIP code 94105',
+  'Versandkostenfrei ab 29 €.',
+  'Gratuit dès 49 €',
+  'Gratis a partir de 30 €',
+  'Max. $500',
+  'Mo. - Fr. 9.00 - 18.00',
+  'Not valid before 03/15/2027',
+  'Valid for 12 months from 03/15/2027',
+  'Paid with card no. XXXX XXXX XXXX 4242',
+  'Loyalty card number 634004024012345678',
+  'Rechnungsnummer 123456789012',
+  'SIRET 595 830 961 00001',
+  'Forgot your PIN? Text 60777',
 ])('finds no field in "%s"', (text) => {
   const { retailer, ...fields } = read(`# Bookshop\n${text}`);
   expect([retailer, fields]).toEqual(['Bookshop', {}]);
@@ -126,6 +138,22 @@ describe('the card number', () => {
     });
   });
 
+  test('is doubtful after an unknown label', () => {
+    expect(read('Booking 123456789012').cardNumber).toEqual(doubtful('123456789012'));
+  });
+
+  describe('beside an EAN-13', () => {
+    const barcodes = [{ value: '4006381333931', format: 'EAN13' }];
+
+    test('is the other unlabelled number, highlighted', () => {
+      expect(read(`4 006381 333931\n\n${NUMBER}`, { barcodes }).cardNumber).toEqual(doubtful(NUMBER));
+    });
+
+    test('is the EAN-13 if the card prints no other number', () => {
+      expect(read('4 006381 333931', { barcodes }).cardNumber).toBe('4006381333931');
+    });
+  });
+
   test('picks its own barcode from among a price code and a link', () => {
     const barcodes = [
       { value: '4006381333931', format: 'EAN13' },
@@ -139,12 +167,22 @@ describe('the card number', () => {
   });
 });
 
+test.each(['NIP 0042', 'Grattez ici 0042', 'Hier rubbeln\n0042', "Code d'activation : 0042"])(
+  'the PIN in "%s"',
+  (text) => expect(read(`Card number ${NUMBER}\n${text}`).pin).toBe('0042'),
+);
+
 test.each([
   ['$1,250.00', US, 125000, 'USD'],
   ['1.250,00 €', US, 125000, 'EUR'],
   ['Saldo: 37 , 50 €', US, 3750, 'EUR'],
   ['Value: $1 5.00', US, 1500, 'USD'],
   ['CHF 80.-', US, 8000, 'CHF'],
+  ['Fr. 30.-', US, 3000, 'CHF'],
+  ['50 dollars', US, 5000, 'USD'],
+  ['Restguthaben EUR          150,63', US, 15063, 'EUR'],
+  ['Anbei erhalten Sie Ihren Gutschein im Wert von 60\nEuro.', US, 6000, 'EUR'],
+  ['Win $500!', US, doubtful(50000), 'USD'],
   ['JPY 5,000', US, 5000, 'JPY'],
   ['$40 CAD', US, 4000, 'CAD'],
   ['$40', { dateOrder: 'dmy', currency: 'AUD' }, 4000, 'AUD'],
@@ -173,6 +211,9 @@ test.each([
   ['Valid 01/15/2027 - 01/15/2029', US, '2029-01-15'],
   ['Validité : du 15/01/2027 au 15/01/2029', US, '2029-01-15'],
   ['Be sure to spend it before 9 Aug\n2030. Enjoy!', US, '2030-08-09'],
+  ['Void after 11/30/2029', US, '2029-11-30'],
+  ['Canjear antes del 30-11-2029', US, '2029-11-30'],
+  ['Sale ends 02/14/2027', US, doubtful('2027-02-14')],
   ['Expires 11/30/2025', US, doubtful('2025-11-30')],
   ['11/30/2029', US, doubtful('2029-11-30')],
   ['11/30/2026', US, undefined],
@@ -185,6 +226,9 @@ test.each([
 test.each([
   ['# Gutschein\n# Café Tannwiesel', 'Café Tannwiesel'],
   ["# MARLO'S DINER\nGIFT CARD", "Marlo's Diner"],
+  ['# Librairie du Canal', 'Librairie du Canal'],
+  ['Utilisable dans tous les magasins Librairie du Canal en France.', doubtful('Librairie du Canal')],
+  ['# Frohe Weihnachten', undefined],
   ['# H&M', 'H&M'],
   ['# Juniper\n# Lane Spa', 'Juniper Lane Spa'],
   ['# Your Paper Heron gift card', 'Paper Heron'],

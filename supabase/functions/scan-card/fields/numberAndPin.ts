@@ -4,7 +4,14 @@ import type { Barcode } from '../reading.ts';
 import { found, type Found } from './found.ts';
 import { isProse } from './rows.ts';
 import { editDistance } from '../text.ts';
-import { LONGEST_PIN, SHORTEST_NUMBER, valuesOf, type Value, type ValueOf } from './values.ts';
+import {
+  hasUnknownLabel,
+  LONGEST_PIN,
+  SHORTEST_NUMBER,
+  valuesOf,
+  type Value,
+  type ValueOf,
+} from './values.ts';
 
 type Code = ValueOf<'code'>;
 
@@ -15,6 +22,10 @@ const CONFIRMED = 0.99;
 /** A number with up to this share of its characters unlike the barcode's is a misread of it. */
 const NEAR_SHARE = 0.25;
 const GROUP_LENGTH = 4;
+/** Unlabelled digits of an EAN-13 are usually the product code, so they score just below any other number. */
+const PRODUCT_CODE_SCORE = 0.9;
+/** A different number that scores within this of the best makes it doubtful. */
+const MIN_SCORE_MARGIN = 0.25;
 
 /** The part of the barcode that the printed number is, or nearly is. Barcodes often add a product code in front. */
 function partLike(code: string, barcode = ''): { part: string; slips: number } | undefined {
@@ -49,6 +60,7 @@ function numberScore(value: Code, barcode?: Barcode): number {
   if (kind === 'number') return 4 + usual + vouched;
   if (kind === 'code') return value.code.length >= SHORTEST_NUMBER ? 0.5 + 3 * usual + vouched : 0;
   if (kind) return vouched / 4;
+  if (vouched && barcode?.format === 'EAN13') return PRODUCT_CODE_SCORE;
   // In a sentence, only a colon shows that a number is more than a phone line.
   const standsOut = !isProse(value.row) || value.row.text.endsWith(': ', value.start);
   return vouched + (standsOut ? usual : 0);
@@ -59,7 +71,11 @@ function numberFrom(best: Code, isContested: boolean, barcode?: Barcode): Found<
   if (match?.slips === 0 && hasUsualLength(best)) return found(best.code, CONFIRMED, false);
   if (match?.slips)
     return found(best.code.includes('-') || barcode?.isFaint ? best.code : match.part, best.confidence, true);
-  return found(best.code, best.confidence, isContested || isRisky(best) || !hasUsualLength(best));
+  return found(
+    best.code,
+    best.confidence,
+    isContested || isRisky(best) || hasUnknownLabel(best) || !hasUsualLength(best),
+  );
 }
 
 export function findNumberAndPin(
@@ -73,7 +89,7 @@ export function findNumberAndPin(
     scoreOf,
   );
   const isContested = others.some(
-    (other) => other.code !== number?.code && scoreOf(other) === scoreOf(number!),
+    (other) => other.code !== number?.code && scoreOf(number!) - scoreOf(other) < MIN_SCORE_MARGIN,
   );
 
   const labelled = (kind: string): Code | undefined =>
@@ -82,7 +98,7 @@ export function findNumberAndPin(
         value !== number &&
         value.label?.kind === kind &&
         value.code.length <= LONGEST_PIN &&
-        !/^[n#]/i.test(value.label.text),
+        (kind === 'pin' || !/^[n#]/i.test(value.label.text)),
     );
   const pin = labelled('pin') ?? labelled('code');
   return {

@@ -24,7 +24,10 @@ const SCORES = { least: 1.1, sure: 1.9, close: 0.3 };
 const NOT_A_HEADING = /\w@|:|\w\.[a-z]{2}|[!?,]$|^\d+,? .*\b(street|road|avenue|rue)\b/;
 const WORDS = /[\p{L}\d](?:[\p{L}\d&'.+-]| (?=[\p{L}\d&+]))*/gu;
 const CAPITALISED = String.raw`\p{Lu}[\p{L}'&-]+`;
-const PROPER_NAME = new RegExp(String.raw`${CAPITALISED}(?: (?:& |\d+ |de |d')?${CAPITALISED})*`, 'gu');
+const PROPER_NAME = new RegExp(
+  String.raw`${CAPITALISED}(?: (?:& |\d+ |de la |del |des |de |du |d')?${CAPITALISED})*`,
+  'gu',
+);
 /** The name in a web or mail address. */
 const DOMAIN = /[\w-]{4,}(?=\.[a-z]{2,}(?!\S*@))/g;
 
@@ -38,11 +41,14 @@ function withoutTitle(text: string): string {
 
 function isNameLike({ text }: Span): boolean {
   const words = fold(text).split(/[ .]+/);
+  // Between two other words, "du" is the French article rather than the German pronoun.
+  const isConnector = (word: string, index: number): boolean =>
+    index > 0 && index < words.length - 1 && SMALL_WORDS.includes(word);
   return (
     /\p{L}.*\p{L}/u.test(text) &&
     text.length <= LONGEST_NAME &&
     words.length <= MOST_WORDS &&
-    !words.some((word) => NOT_IN_A_NAME.has(word))
+    !words.some((word, index) => NOT_IN_A_NAME.has(word) && !isConnector(word, index))
   );
 }
 

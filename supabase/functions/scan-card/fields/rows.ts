@@ -113,5 +113,8 @@ export function spansIn<T>(
 
 /** Whether the row is running text and not a field or a heading. */
 export function isProse({ text }: Row): boolean {
-  return (text.match(/(?<!\S)\p{Ll}{2,}/gu)?.length ?? 0) >= 4;
+  const lowercaseWordCount = text.match(/(?<!\S)\p{Ll}{2,}/gu)?.length ?? 0;
+  const wordCount = text.match(/\p{L}{2,}/gu)?.length ?? 0;
+  // German capitalises nouns, so its sentences have fewer lowercase words.
+  return lowercaseWordCount >= (wordCount >= 8 ? 3 : 4);
 }

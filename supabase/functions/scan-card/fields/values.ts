@@ -6,7 +6,7 @@ import { codesIn, type PrintedCode } from './codes.ts';
 import { datesIn, type PrintedDate } from './dates.ts';
 import type { Label } from './labels.ts';
 import { isProse, withoutOverlaps, type Row } from './rows.ts';
-import type { LabelKind } from './vocabulary.ts';
+import { CARD_TITLE, type LabelKind } from './vocabulary.ts';
 
 export type Value = (PrintedDate | PrintedAmount | PrintedCode) & { label?: Label };
 
@@ -92,6 +92,11 @@ export function valuesIn(rows: Row[], labels: Label[]): Value[] {
     if (!values.some((other) => other.label === label)) value.label ??= label;
   }
   return values;
+}
+
+/** Whether `value` follows a word that is neither a known label nor the card's title, and so may be a decoy. */
+export function hasUnknownLabel({ label, row, start }: Value): boolean {
+  return !label && /[a-z]{3}/.test(row.folded.slice(0, start).replace(CARD_TITLE, ''));
 }
 
 export function valuesOf<Type extends Value['type']>(type: Type, values: Value[]): ValueOf<Type>[] {

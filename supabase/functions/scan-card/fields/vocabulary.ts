@@ -17,17 +17,19 @@ export const LABELS = {
   pin: phrases(
     'pin, pin code, pin no, access no, access code, security code, security no, secret code, scratch code',
     'verification code, validation code, activation code, passcode, password, challenge key, cvv, cvc, csc, cvn',
+    'scratch here, scratch off, rubbeln, freirubbeln, grattez, grattez ici, rasca, rasque',
     'sicherheitscode, geheimzahl, prüfziffer, rubbelcode, prüfcode, prüfnummer, kontrollnummer, zugangscode',
-    'code pin, code confidentiel, code secret, code de sécurité, cryptogramme',
-    'código pin, código de seguridad, código secreto, clave',
+    "code pin, nip, code confidentiel, code secret, code de sécurité, code d'activation, cryptogramme",
+    'código pin, código de seguridad, código secreto, código de activación, clave',
   ),
   expiry: phrases(
     'exp, exp date, expire, expires, expiry, expiry date, expiration, expiration date, valid thru, valid through',
     'valid until, valid till, valid to, good thru, good through, use by, use it by, used by, redeem by, redeemed by',
-    'valid, thru, through, spend by, spend it by, redeem it by, until, before, end date, ends',
+    'valid, thru, through, spend by, spend it by, redeem it by, until, before, end date, ends, void after, last day',
     'gültig bis, einzulösen bis, einlösbar bis, bis, ablaufdatum, verfallsdatum, verfällt, gültigkeit, läuft ab',
     "valable jusqu'au, jusqu'au, jusqu'à, date limite, date d'expiration, validité, avant le, échéance",
     'válida hasta, hasta, caducidad, fecha de caducidad, caduca, vence, vencimiento, fecha de vencimiento, validez',
+    'antes del, vigencia',
   ),
   amount: phrases(
     'value, balance, amount, worth, credit',
@@ -40,15 +42,17 @@ export const LABELS = {
     'order, order no, order id, seq, seq no, event, batch, batch no, lot, lot no, item, item no, sku, upc, ref, ref no',
     'reference, reference no, serial, serial no, transaction, transaction no, receipt, receipt no, invoice, invoice no',
     'confirmation no, customer no, member no, promo code, discount code, auth code, store no, terminal, vat no',
-    'tracking no, zip code, postal code, code postal, código postal',
-    'call, tel, phone, phone no, help, helpline, hotline, customer service, customer care',
+    'company no, loyalty card no, tracking no, zip code, postal code, code postal, código postal',
+    'call, text, tel, phone, phone no, help, helpline, hotline, customer service, customer care',
     'bestellnummer, bestell no, bestellung, beleg, beleg no, kundennummer, rechnung, seriennummer, telefon',
-    'commande, commande no, no de commande, facture, no de série, service client',
+    'rechnungsnummer, auftragsnummer, kundenkarten no',
+    'commande, commande no, no de commande, facture, no de série, service client, siret',
     'pedido, pedido no, no de pedido, ticket, ticket no, factura, lote, atención al cliente',
   ),
   otherDate: phrases(
     'date, issued, purchased, ordered, placed, sent, printed, activated, valid from, as of',
     'not expire, never expires, no expiry, no expiry date, no expiration, no expiration date',
+    'not valid before, not valid until, days from, months from, years from',
     'datum, kaufdatum, bestelldatum, ausgestellt, ausstellungsdatum, gültig ab',
     'émis, émise, acheté, valable du',
     'fecha, emitida, emitido, desde',
@@ -80,8 +84,9 @@ export const NOT_IN_A_NAME = new Set(
     'congratulations, thanks, thank, enjoy, wishes, regards, redeem, scan, scratch, show, view, add, check, please, now',
     'terms, conditions, details, inbox, mail, back, done, wallet, today, not, valid, signature',
     'du, dein, deine, dich, ihr, ihre, sie, fur, von, alles, viel, liebe, lieber, hallo, danke, herzlichen, posteingang',
-    'vous, votre, toi, pour, part, joyeux, bonjour, merci, felicitations, reception',
-    'tu, ti, para, que, feliz, hola, gracias, felicidades, recibidos',
+    'frohe, jetzt, hier',
+    'vous, votre, toi, pour, part, joyeux, joyeuses, bonjour, merci, felicitations, reception, ici',
+    'tu, ti, para, que, feliz, felices, hola, gracias, felicidades, recibidos, ahora, aqui',
   ),
 );
 
@@ -101,6 +106,13 @@ export const REMAINING = /balance|remaining|current|guthaben|solde|saldo/;
 
 /** "$10 - $500": what the card can be loaded with. */
 export const AMOUNT_RANGE = /[$£€] ?[\d.,]+ ?(-|to|and) ?[$£€] ?\d|\b\d\d? ?€? ?(-|bis|a) ?\d+ ?€/;
+
+/** Precedes an amount that is a limit or a minimum spend, as in "ab 29 €". */
+export const THRESHOLD_PREFIX =
+  /\b(above|under|max\.|min\.|ab|bis|bis zu|des|jusqu'a|a partir de|desde|hasta) $/;
+
+/** Marks a row whose end date may belong to an advertisement. */
+export const PROMOTION = /\b(offer|sale|promo\w*|angebot|aktion|offre|oferta)\b/;
 
 /** What follows an amount that is a monthly fee or a discount. */
 export const NOT_A_BALANCE =
