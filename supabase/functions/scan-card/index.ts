@@ -3,10 +3,27 @@ import { reply, serveToUsers } from '../_shared/endpoint.ts';
 import { loadEngines, type Engines } from './engines.ts';
 import { extractFields } from './fields/extractFields.ts';
 import { readPhoto } from './image/readPhoto.ts';
+import type { Reading } from './reading.ts';
 import { hintsOf, photoOf, Refusal, UNREADABLE } from './request.ts';
 
 // Loaded by the first scan, so that a refusal costs next to nothing.
 let loading: Promise<Engines> | undefined;
+let scanQueue: Promise<void> = Promise.resolve();
+
+async function readJpeg(jpeg: ArrayBuffer): Promise<Reading> {
+  loading ??= loadEngines((name) => Deno.readFile(new URL(`vendor/${name}`, import.meta.url)));
+  const engines = await loading;
+  const photo = await engines.decodeJpeg(jpeg).catch(() => Promise.reject(UNREADABLE));
+  return readPhoto(photo, engines);
+}
+
+/** Scans run one at a time, so that the worker holds only one decoded photo and that photo's two models. */
+function enqueueScan(jpeg: ArrayBuffer): Promise<Reading> {
+  const reading = scanQueue.then(() => readJpeg(jpeg));
+  // The queue retains neither the result nor the error. Both go to the caller.
+  scanQueue = Promise.allSettled([reading]).then(() => undefined);
+  return reading;
+}
 
 serveToUsers(async (request, { client }) => {
   try {
@@ -15,10 +32,7 @@ serveToUsers(async (request, { client }) => {
     const { data: allowed } = await client.rpc('take_scan').throwOnError();
     if (!allowed) throw new Refusal(429, 'That is a lot of scans. Try again in an hour.');
 
-    loading ??= loadEngines((name) => Deno.readFile(new URL(`vendor/${name}`, import.meta.url)));
-    const engines = await loading;
-    const photo = await engines.decodeJpeg(jpeg).catch(() => Promise.reject(UNREADABLE));
-    return reply(200, extractFields(await readPhoto(photo, engines), hints, new Date()));
+    return reply(200, extractFields(await enqueueScan(jpeg), hints, new Date()));
   } catch (error) {
     if (error instanceof Refusal) return reply(error.status, { error: error.message });
     throw error;
