@@ -4,6 +4,8 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { regionOf } from '@/lib/cards/region';
 import { deleteAccountOnServer } from '@/lib/supabase/deleteAccount';
+import { MAX_SCAN_BYTES } from '../../supabase/functions/_shared/scanContract';
+import { TOO_MANY_BYTES } from '../../supabase/functions/scan-card/request';
 import { createAccount } from '../accounts/testAccount';
 import { callScan, type ScanReply } from '../scan/callScan';
 import { main } from '../shell';
@@ -21,6 +23,8 @@ main(async () => {
   let { server, key } = await createAccount(local);
 
   async function scan(photo: Uint8Array): Promise<ScanReply['body']> {
+    // The function stops reading an oversized body, which makes the next request on that connection fail.
+    if (photo.length > MAX_SCAN_BYTES) throw TOO_MANY_BYTES;
     const { status, body } = await callScan(server, photo, { dateOrder, currency });
     if (status !== 429) return body;
     // A long list needs more scans than one account gets in an hour.

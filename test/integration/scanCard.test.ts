@@ -1,5 +1,7 @@
 import { spawnSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { connect } from '@/lib/supabase/client';
 import { createAccount } from '../../dev/accounts/testAccount';
 import { callScan } from '../../dev/scan/callScan';
@@ -75,18 +77,29 @@ test("refuses a user who has used up the hour's scans, and nobody else", async (
   expect((await callScan(server, fixture('table'))).status).toBe(200);
 });
 
+function runScanScript(...files) {
+  const { stdout, stderr, status } = spawnSync('npx', ['tsx', 'dev/scripts/scan.ts', ...files], {
+    encoding: 'utf8',
+  });
+  const results = stdout
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
+  return { results, stderr, status };
+}
+
+test('dev:scan reads the file after an oversized one', () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'spendby-scan-'));
+  const oversizedFile = path.join(directory, 'oversized.jpg');
+  writeFileSync(oversizedFile, Buffer.concat([fixture('card')], 2 * MAX_SCAN_BYTES));
+  const { results } = runScanScript(oversizedFile, 'test/fixtures/scan/card.jpg');
+  rmSync(directory, { recursive: true });
+  expect(results).toMatchObject([{ error: 'A photo can be at most 4 MB.' }, BOOKSHOP]);
+});
+
 test('dev:scan prints a line of JSON for each file, and fails if one was refused', () => {
-  const { stdout, stderr, status } = spawnSync(
-    'npx',
-    ['tsx', 'dev/scripts/scan.ts', 'package.json', 'test/fixtures/scan/card.jpg'],
-    { encoding: 'utf8' },
-  );
-  expect(
-    stdout
-      .trim()
-      .split('\n')
-      .map((line) => JSON.parse(line)),
-  ).toMatchObject([{ error: 'That is not a readable JPEG photo.' }, BOOKSHOP]);
+  const { results, stderr, status } = runScanScript('package.json', 'test/fixtures/scan/card.jpg');
+  expect(results).toMatchObject([{ error: 'That is not a readable JPEG photo.' }, BOOKSHOP]);
   expect(stderr).toMatch(/package.json: That is not a readable JPEG photo.\n$/);
   expect(status).toBe(1);
 });

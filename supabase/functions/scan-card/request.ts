@@ -10,7 +10,7 @@ export class Refusal extends Error {
 }
 
 export const UNREADABLE = new Refusal(415, 'That is not a readable JPEG photo.');
-const TOO_MANY_BYTES = new Refusal(413, `A photo can be at most ${MAX_SCAN_BYTES / 1e6} MB.`);
+export const TOO_MANY_BYTES = new Refusal(413, `A photo can be at most ${MAX_SCAN_BYTES / 1e6} MB.`);
 const TOO_MANY_PIXELS = new Refusal(413, `A photo can have at most ${MAX_SCAN_PIXELS / 1e6} megapixels.`);
 
 export function hintsOf(request: Request): ScanHints {
