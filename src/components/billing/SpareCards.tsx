@@ -7,8 +7,8 @@ import { RowPanel, SectionLabel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useDates';
+import { isDeletionCandidate } from '@/lib/billing/deletionCandidates';
 import type { Card } from '@/lib/cards/card';
-import { hasExpired } from '@/lib/cards/expiry';
 import { useWalletStore } from '@/stores/walletStore';
 
 // A lapsed plan can leave hundreds. Others move up as these are deleted.
@@ -20,7 +20,7 @@ export function SpareCards(): ReactNode {
   const cards = useWalletStore((state) => state.cards);
   const [deleting, setDeleting] = useState<Card | null>(null);
   const spare = cards
-    .filter((card) => card.status !== 'active' || hasExpired(card.expiresOn, today))
+    .filter((card) => isDeletionCandidate(card, today))
     .sort((a, b) => (a.balanceMinor ?? 0) - (b.balanceMinor ?? 0));
   return (
     <>

@@ -19,6 +19,10 @@ export function expiryText(expiresOn: CalendarDate | null, today: CalendarDate, 
 export function badgeOf(card: Card, today: CalendarDate): BadgeProps | null {
   if (card.archived) return { label: 'Archived', icon: 'archive' };
   const reason = attentionReasonOf(card, today);
+  // Conflicting spends can overdraw the ledger to 0 while the real card still has a balance.
+  if (reason === 'empty' && card.needsBalanceCheck) {
+    return { label: 'Check balance', tone: 'warning', icon: 'alert-circle' };
+  }
   if (reason === 'empty') return { label: 'Empty', icon: 'remove-circle' };
   if (reason === 'no-balance') return { label: 'No balance', icon: 'help-circle' };
   if (reason === null || card.expiresOn === null) return null;
