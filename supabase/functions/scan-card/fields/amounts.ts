@@ -50,6 +50,7 @@ const SIGN_FIRST = new RegExp(
 const SIGN_LAST = new RegExp(String.raw`(?<![\w.,-])${NUMBER} {0,2}(${SIGN})(?![\w-])`, 'gi');
 // "Fr." also abbreviates Friday, so opening hours such as "Mo. - Fr. 9.00 - 18.00" must not match.
 const SWISS_FRANCS = /(?<![\w-]|- |bis )S?Fr\.? ?(\d{1,4})\.(?:-|(\d\d))(?![\d.]| ?(?:-|bis) ?\d| Uhr)/g;
+const EURO_AS_DECIMAL_MARK = /(?<![\w.,-])(\d{1,4})€(\d\d)(?![\w-])/g;
 const S_FOR_DOLLAR = /(?<=^|[a-z:] )[S§](\d{0,2}[05]|\d{1,3}(?=\.))(?:\.(\d\d))?$/g;
 const UNSIGNED = /(?<![\w.,-])(\d{1,4})[.,](\d\d)(?![\w-]|[.,]\d)/g;
 
@@ -71,6 +72,7 @@ export function amountsIn(row: Row): PrintedAmount[] {
     amount(whole, decimals, sign),
   );
   return withoutOverlaps([
+    ...spansIn(row, row.text, EURO_AS_DECIMAL_MARK, ([, whole, decimals]) => amount(whole, decimals, '€')),
     // In "25,00 € 4821" the sign belongs to the number with decimals.
     ...signLast.filter(({ text }) => /[.,]/.test(text)),
     ...spansIn(row, row.text, SIGN_FIRST, ([, sign, whole, decimals, code]) =>

@@ -149,8 +149,8 @@ describe('the card number', () => {
       expect(read(`4 006381 333931\n\n${NUMBER}`, { barcodes }).cardNumber).toEqual(doubtful(NUMBER));
     });
 
-    test('is the EAN-13 if the card prints no other number', () => {
-      expect(read('4 006381 333931', { barcodes }).cardNumber).toBe('4006381333931');
+    test('is the EAN-13, highlighted, if the card prints no other number', () => {
+      expect(read('4 006381 333931', { barcodes }).cardNumber).toEqual(doubtful('4006381333931'));
     });
   });
 
@@ -179,6 +179,8 @@ test.each([
   ['Value: $1 5.00', US, 1500, 'USD'],
   ['CHF 80.-', US, 8000, 'CHF'],
   ['Fr. 30.-', US, 3000, 'CHF'],
+  ['12€50', US, 1250, 'EUR'],
+  ['Mia schenkt dir 75 € zum Shoppen.', US, 7500, 'EUR'],
   ['50 dollars', US, 5000, 'USD'],
   ['Restguthaben EUR          150,63', US, 15063, 'EUR'],
   ['Anbei erhalten Sie Ihren Gutschein im Wert von 60\nEuro.', US, 6000, 'EUR'],
@@ -229,6 +231,9 @@ test.each([
   ['# Librairie du Canal', 'Librairie du Canal'],
   ['Utilisable dans tous les magasins Librairie du Canal en France.', doubtful('Librairie du Canal')],
   ['# Frohe Weihnachten', undefined],
+  ['# Certificado de Regalo\n# Paper Heron', 'Paper Heron'],
+  ['# Paper Heron\n\n\n# Refund Slip', doubtful('Paper Heron')],
+  ['# Paper Heron\n# www. paperheron. example', 'Paper Heron'],
   ['# H&M', 'H&M'],
   ['# Juniper\n# Lane Spa', 'Juniper Lane Spa'],
   ['# Your Paper Heron gift card', 'Paper Heron'],

@@ -53,6 +53,9 @@ function isRisky({ code, text, isRepaired, row, start, end }: Code): boolean {
 const hasUsualLength = ({ code }: Code): boolean =>
   code.length >= USUAL_LENGTH.least && code.length <= USUAL_LENGTH.most;
 
+const mayBeProductCode = ({ label, code }: Code, barcode?: Barcode): boolean =>
+  !label && barcode?.format === 'EAN13' && partLike(code, barcode.value) !== undefined;
+
 function numberScore(value: Code, barcode?: Barcode): number {
   const kind = value.label?.kind;
   const vouched = partLike(value.code, barcode?.value) ? 2 : 0;
@@ -60,7 +63,7 @@ function numberScore(value: Code, barcode?: Barcode): number {
   if (kind === 'number') return 4 + usual + vouched;
   if (kind === 'code') return value.code.length >= SHORTEST_NUMBER ? 0.5 + 3 * usual + vouched : 0;
   if (kind) return vouched / 4;
-  if (vouched && barcode?.format === 'EAN13') return PRODUCT_CODE_SCORE;
+  if (mayBeProductCode(value, barcode)) return PRODUCT_CODE_SCORE;
   // In a sentence, only a colon shows that a number is more than a phone line.
   const standsOut = !isProse(value.row) || value.row.text.endsWith(': ', value.start);
   return vouched + (standsOut ? usual : 0);
@@ -68,7 +71,8 @@ function numberScore(value: Code, barcode?: Barcode): number {
 
 function numberFrom(best: Code, isContested: boolean, barcode?: Barcode): Found<string> {
   const match = partLike(best.code, barcode?.value);
-  if (match?.slips === 0 && hasUsualLength(best)) return found(best.code, CONFIRMED, false);
+  if (match?.slips === 0 && hasUsualLength(best))
+    return found(best.code, CONFIRMED, mayBeProductCode(best, barcode));
   if (match?.slips)
     return found(best.code.includes('-') || barcode?.isFaint ? best.code : match.part, best.confidence, true);
   return found(

@@ -21,7 +21,7 @@ const REPEAT_BONUS = 1;
 const SCORES = { least: 1.1, sure: 1.9, close: 0.3 };
 
 /** Addresses, labelled lines and greetings. */
-const NOT_A_HEADING = /\w@|:|\w\.[a-z]{2}|[!?,]$|^\d+,? .*\b(street|road|avenue|rue)\b/;
+const NOT_A_HEADING = /\w@|\bwww\b|:|\w\.[a-z]{2}|[!?,]$|^\d+,? .*\b(street|road|avenue|rue)\b/;
 const WORDS = /[\p{L}\d](?:[\p{L}\d&'.+-]| (?=[\p{L}\d&+]))*/gu;
 const CAPITALISED = String.raw`\p{Lu}[\p{L}'&-]+`;
 const PROPER_NAME = new RegExp(
@@ -160,6 +160,9 @@ export function findRetailer(
     [best, ...others.filter(isSame)],
     (name) => Math.min(name.confidence, DOUBTFUL_BELOW) + Number(isRepeated(name)),
   );
-  const isContested = others.some((other) => !isSame(other) && best.score - other.score < SCORES.close);
+  // Of two prominent headings, the larger may be a title that CARD_TITLE does not match.
+  const isCompetingScore = (score: number): boolean =>
+    best.score - score < SCORES.close || (score >= SCORES.sure && !isRepeated(best));
+  const isContested = others.some((other) => !isSame(other) && isCompetingScore(other.score));
   return found(inTitleCase(spelling.text), spelling.confidence, isContested || best.score < SCORES.sure);
 }

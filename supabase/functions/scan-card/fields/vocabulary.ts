@@ -75,7 +75,7 @@ export const SPELLINGS: [string, RegExp][] = [
 
 /** What a card calls itself. It is matched on folded text. */
 export const CARD_TITLE =
-  /\b((e-?|digital )?gift ?(card|certificate|voucher)s?|e-?gift|a gift (for you|for|from)|(gift|cheque|tarjeta)$|^(cadeau|regalo|card|certificate)$|(e-?)?voucher|(store|merchandise) credit|credit note|\w*-?gutschein(karte)?|geschenkkarte|(e-?)?(carte|cheque|bon)[ -]?cadeau|bon d.achat|(tarjeta|vale|cheque|bono) ?(de )?regalo)\b/g;
+  /\b((e-?|digital )?gift ?(card|certificate|voucher)s?|e-?gift|a gift (for you|for|from)|(gift|cheque|tarjeta)$|^(cadeau|regalo|card|certificate|avoir|gutschrift)$|(e-?)?voucher|(store|merchandise) credit|credit note|\w*-?gutschein(karte)?|geschenkkarte|(e-?)?(carte|cheque|bon|certificat)[ -]?cadeau|bon d.achat|(tarjeta|vale|cheque|bono|certificado) ?(de )?regalo)\b/g;
 
 /** Words of greetings, instructions and a phone's own screen, which a retailer's name hardly ever holds. */
 export const NOT_IN_A_NAME = new Set(
@@ -98,8 +98,7 @@ export const MONTHS = phrases(
 ).map((names) => names.split(' '));
 
 /** Words of a sentence that hands over money. */
-export const GIVING =
-  /here is|here's|sent you|received|to spend|enjoy|erhalten|geschenkt|recu|offre|recibido/;
+export const GIVING = /here is|here's|sent you|received|to spend|enjoy|erhalten|schenkt|recu|offre|recibido/;
 
 /** Words that mark what is left, as against what the card was bought for. */
 export const REMAINING = /balance|remaining|current|guthaben|solde|saldo/;
