@@ -285,3 +285,20 @@ test('whatever the text, each field that is found has a confidence from 0 to 1, 
     { seed: 6, numRuns: 200 },
   );
 });
+
+test('the topmost of two equally large headings is the retailer', () => {
+  const text = `# Foxglove Florist\nCard no. ${NUMBER}\nPIN 0042\nValue $25\n# Afternoon Treat`;
+  expect(read(text).retailer).toEqual(doubtful('Foxglove Florist'));
+});
+
+test('a word that qualifies a label is not a retailer', () => {
+  expect(read(`Reward amount   $25\nCard no. ${NUMBER}`).retailer).toBeUndefined();
+});
+
+test('the previous balance on a receipt is ignored', () => {
+  expect(read('Previous balance   $0.00\nNew balance        $30.00').balanceMinor).toBe(3000);
+});
+
+test('an ordinal indicator misread as 9 does not become part of the card number', () => {
+  expect(read(`N.9 ${NUMBER}`).cardNumber).toBe(NUMBER);
+});

@@ -21,7 +21,9 @@ function slipsAllowed(label: string, read: string): number {
 
 /** Longer labels win, so that "order number" is not taken for "number". Spaces are ignored, as they get lost. */
 export function labelsIn(row: Row): Label[] {
-  const tokens = [...row.folded.matchAll(/\bn\.?[°º*®]|(?<![a-z\d])[a-z]+(?![a-z]|\d+[a-z])|#/g)];
+  const tokens = [
+    ...row.folded.matchAll(/\bn\.?[°º*®]|\bn\.[29](?= )|(?<![a-z\d])[a-z]+(?![a-z]|\d+[a-z])|#/g),
+  ];
   const found = tokens.flatMap((first, i) => {
     let letters = '';
     return tokens.slice(i, i + MOST_WORDS).flatMap(({ 0: token, index }) => {

@@ -17,6 +17,8 @@ const LONGEST_NAME = 40;
 /** Beyond this, larger print says no more. */
 const FULL_SIZE = 2;
 const REPEAT_BONUS = 1;
+/** A masthead precedes the greeting or product title, which is often set larger. */
+const TOPMOST_BONUS = 0.5;
 /** Below the first score a name is not offered, and below the second it is doubtful. */
 const SCORES = { least: 1.1, sure: 1.9, close: 0.3 };
 
@@ -52,6 +54,12 @@ function isNameLike({ text }: Span): boolean {
   );
 }
 
+/** Whether `span` directly precedes a field's label in its row, as "Reward" does in "Reward amount". */
+function qualifiesLabel(span: Span, values: Value[]): boolean {
+  const isSingleWord = !span.text.includes(' ');
+  return isSingleWord && values.some(({ label }) => label?.row === span.row && label.start === span.end + 1);
+}
+
 function headings(rows: Row[], values: Value[], labels: Label[]): Span[] {
   const fields = values.flatMap((value) =>
     value.label
@@ -69,7 +77,7 @@ function headings(rows: Row[], values: Value[], labels: Label[]): Span[] {
     .flatMap((row) =>
       spansIn(row, withoutTitle(textWithout(row, [...fields, ...ornaments])), WORDS, () => ({})),
     )
-    .filter(isNameLike)
+    .filter((span) => isNameLike(span) && !qualifiesLabel(span, values))
     .filter(
       (span) => !labels.some((label) => overlaps(label, span) && label.text.length > 0.6 * span.text.length),
     );
@@ -124,6 +132,13 @@ function inTitleCase(name: string): string {
     );
 }
 
+function findTopmostHeading(names: Name[]): Name | undefined {
+  const legibleHeadings = names.filter(
+    ({ size, confidence, text }) => size > 1 && confidence >= DOUBTFUL_BELOW && /^\p{Lu}/u.test(text),
+  );
+  return ranked(legibleHeadings, ({ rows }) => -Math.min(...rows.map(({ top }) => top)))[0];
+}
+
 export function findRetailer(
   rows: Row[],
   values: Value[],
@@ -138,7 +153,9 @@ export function findRetailer(
       squeeze(elsewhere.join('') + barcodeText).includes(squeeze(name.text))
     );
   };
-  const names = namesIn(rows, values, labels).map((name) => {
+  const candidates = namesIn(rows, values, labels);
+  const topmostHeading = findTopmostHeading(candidates);
+  const names = candidates.map((name) => {
     const legible = Math.min(1, name.confidence / DOUBTFUL_BELOW);
     // A short, badly read word is usually a piece of a drawing.
     const believable = Math.max(legible ** 2, Math.min(1, squeeze(name.text).length / 9, 0.5 + 2 * legible));
@@ -147,7 +164,8 @@ export function findRetailer(
       ...name,
       score:
         believable * shape * (Math.min(name.size, FULL_SIZE) + 0.6 * legible) +
-        REPEAT_BONUS * Number(isRepeated(name)),
+        REPEAT_BONUS * Number(isRepeated(name)) +
+        TOPMOST_BONUS * Number(name === topmostHeading),
     };
   });
   const [best, ...others] = ranked(names, ({ score }) => score);

@@ -6,9 +6,9 @@ const phrases = (...lists: string[]): string[] => lists.flatMap((list) => list.s
 export const LABELS = {
   number: phrases(
     'card no, card id, card code, gift code, claim code, redemption code, redeem code, voucher no, voucher code',
-    'voucher id, certificate no, certificate code, account no, coupon code',
+    'voucher id, certificate no, certificate code, account no, coupon code, voucher reference, gift card id',
     'karten no, kartennummer, kartencode, gutschein no, gutscheinnummer, gutscheincode, einlösecode',
-    'geschenkkartennummer, geschenkcode',
+    'geschenkkartennummer, geschenkcode, gutschein id, karten id, code du bon, código del vale',
     'no de carte, no de la carte, no carte, carte no, no du bon, bon no, no de chèque, cadeau no, code cadeau, code carte',
     'no de tarjeta, no de la tarjeta, no tarjeta, tarjeta no, no de vale, vale no, código de canje, código regalo',
   ),
@@ -20,12 +20,13 @@ export const LABELS = {
     'scratch here, scratch off, rubbeln, freirubbeln, grattez, grattez ici, rasca, rasque',
     'sicherheitscode, geheimzahl, prüfziffer, rubbelcode, prüfcode, prüfnummer, kontrollnummer, zugangscode',
     "code pin, nip, code confidentiel, code secret, code de sécurité, code d'activation, cryptogramme",
-    'código pin, código de seguridad, código secreto, código de activación, clave',
+    'código pin, código de seguridad, código secreto, código de activación, clave, contraseña, cód seguridad',
   ),
   expiry: phrases(
     'exp, exp date, expire, expires, expiry, expiry date, expiration, expiration date, valid thru, valid through',
     'valid until, valid till, valid to, good thru, good through, use by, use it by, used by, redeem by, redeemed by',
     'valid, thru, through, spend by, spend it by, redeem it by, until, before, end date, ends, void after, last day',
+    'no later than, book by, claim by, deadline, spätestens, au plus tard, fecha límite',
     'gültig bis, einzulösen bis, einlösbar bis, bis, ablaufdatum, verfallsdatum, verfällt, gültigkeit, läuft ab',
     "valable jusqu'au, jusqu'au, jusqu'à, date limite, date d'expiration, validité, avant le, échéance",
     'válida hasta, hasta, caducidad, fecha de caducidad, caduca, vence, vencimiento, fecha de vencimiento, validez',
@@ -34,7 +35,7 @@ export const LABELS = {
   amount: phrases(
     'value, balance, amount, worth, credit',
     'wert, guthaben, betrag, gutscheinwert, kartenwert, restguthaben, gutschein über',
-    'solde, montant, valeur',
+    'solde, montant, montant chargé, valeur',
     'saldo, importe, valor, monto',
   ),
   // The rest mark decoys.
@@ -59,6 +60,7 @@ export const LABELS = {
   ),
   otherMoney: phrases(
     'fee, fees, charge, shipping, postage, delivery, tax, minimum, maximum, up to, over, price, paid, order total, save',
+    'previous balance, old balance, altes guthaben, ancien solde, saldo anterior',
     'gebühr, versand, mindestbestellwert, mindesteinkauf, ersatz, gegen',
     'frais, livraison',
     'coste, comisión, gastos, envío, mínima',
@@ -69,7 +71,7 @@ export type LabelKind = keyof typeof LABELS;
 
 /** Words of labels that are written in many ways, with what the recogniser makes of them. */
 export const SPELLINGS: [string, RegExp][] = [
-  ['no', /^(n\.?[ore°º*®]?|num|number|nummer|n[uia]{1,2}mero|#)$/],
+  ['no', /^(n\.?[ore°º*®]?|n\.[29]|num|number|nummer|n[uia]{1,2}mero|#)$/],
   ['cvv', /^c+[vwy]+$/],
 ];
 
@@ -84,9 +86,9 @@ export const NOT_IN_A_NAME = new Set(
     'congratulations, thanks, thank, enjoy, wishes, regards, redeem, scan, scratch, show, view, add, check, please, now',
     'terms, conditions, details, inbox, mail, back, done, wallet, today, not, valid, signature',
     'du, dein, deine, dich, ihr, ihre, sie, fur, von, alles, viel, liebe, lieber, hallo, danke, herzlichen, posteingang',
-    'frohe, jetzt, hier',
-    'vous, votre, toi, pour, part, joyeux, joyeuses, bonjour, merci, felicitations, reception, ici',
-    'tu, ti, para, que, feliz, felices, hola, gracias, felicidades, recibidos, ahora, aqui',
+    'frohe, jetzt, hier, geburtstag, weihnachten, gluckwunsch',
+    'vous, votre, toi, pour, part, joyeux, joyeuses, bonjour, merci, felicitations, reception, ici, anniversaire',
+    'tu, te, ti, para, que, feliz, felices, hola, gracias, felicidades, recibidos, ahora, aqui, enhorabuena, cumpleanos',
   ),
 );
 
