@@ -55,18 +55,25 @@ export function AmountForm({
   const [text, setText] = useState('');
   const [note, setNote] = useState('');
   const { minor, error } = parseAmount(text, currency, region.decimalMark);
+  // The form stays mounted during the closing animation, when the balance already includes `minor`.
+  const [submittedPreview, setSubmittedPreview] = useState<ReactNode>(null);
+  const isSubmitted = submittedPreview !== null;
   const save = useAction(async () => {
+    if (isSubmitted) return;
     try {
       if (minor === undefined) throw new UserError(error);
+      setSubmittedPreview(preview(minor));
       await onSave(minor, note);
       feel('Success');
     } catch (failure) {
+      setSubmittedPreview(null);
       feel('Error');
       throw failure;
     }
   });
   // A 0 or a lone point is only the start of "0.50", so neither is refused until Save.
-  const problem = save.error ?? (minor ? refusalOf?.(minor) : /[^\s.,]/.test(text) && error);
+  const validationError = minor ? refusalOf?.(minor) : /[^\s.,]/.test(text) && error;
+  const problem = isSubmitted ? null : (save.error ?? validationError);
 
   function change(next: string): void {
     setText(next);
@@ -119,7 +126,7 @@ export function AmountForm({
         color={problem ? 'danger' : 'muted'}
         centered
       >
-        {problem || preview(minor)}
+        {problem || submittedPreview || preview(minor)}
       </Text>
       <Button label={saveLabel} onPress={save.run} />
     </>
