@@ -39,11 +39,15 @@ const Panels = memo(function Panels({ card }: { card: Card }): ReactNode {
   );
 });
 
+/** Renders at low priority, so that the barcode and the balance are painted first. */
+function DeferredPanels({ card }: { card: Card }): ReactNode {
+  const deferredCard = useDeferredValue<Card | null>(card, null);
+  return deferredCard && <Panels card={deferredCard} />;
+}
+
 export function CardDetail({ card }: { card: Card }): ReactNode {
   useTillScreen();
   const sheets = useSheets<'spend' | 'set' | 'actions' | 'emptied' | 'delete'>();
-  // At the till the barcode and the balance matter, so they are drawn first and the rest a frame later.
-  const settled = useDeferredValue<Card | null>(card, null);
   const afterEntry = (balanceMinor: number): void =>
     balanceMinor === 0 && !card.archived ? sheets.show('emptied') : sheets.close();
 
@@ -98,7 +102,7 @@ export function CardDetail({ card }: { card: Card }): ReactNode {
           message="Entries from two phones disagree. Ask the retailer what is left, then set the balance."
         />
       )}
-      {settled && <Panels card={settled} />}
+      <DeferredPanels card={card} />
 
       <SpendSheet {...sheets.propsOf('spend')} card={card} onSaved={afterEntry} />
       <SetBalanceSheet {...sheets.propsOf('set')} card={card} onSaved={afterEntry} />

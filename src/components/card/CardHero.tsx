@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Tappable } from '@/components/ui/Tappable';
@@ -15,7 +15,7 @@ import { badgeOf, balanceText, expiryText } from './cardWords';
 const RIM = 10;
 const TALLEST_CODE = 250;
 
-export function CardHero({ card }: { card: Card }): ReactNode {
+export const CardHero = memo(function CardHero({ card }: { card: Card }): ReactNode {
   const today = useToday();
   const format = useDateFormat();
   const badge = badgeOf(card, today);
@@ -43,7 +43,7 @@ export function CardHero({ card }: { card: Card }): ReactNode {
       </Tappable>
     </CardSurface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hero: { gap: RIM, padding: RIM },

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { FirstDownload } from '@/components/sync/FirstDownload';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,7 +8,6 @@ import { Segments } from '@/components/ui/Segments';
 import { startAdding } from '@/hooks/navigation';
 import { useToday } from '@/hooks/useDates';
 import { useNextMorning } from '@/hooks/useReminders';
-import { useShownCards } from '@/hooks/useShownCards';
 import { useRoomyHeader } from '@/hooks/useTheme';
 import type { CalendarDate } from '@/lib/cards/calendarDate';
 import type { Card } from '@/lib/cards/card';
@@ -67,9 +66,14 @@ function Nothing({ shown }: { shown: Shown }): ReactNode {
   );
 }
 
-/** `announcedIds` are the cards of the notification that led here, which are listed first. */
-export function RemindersTab({ announcedIds }: { announcedIds: readonly string[] }): ReactNode {
-  const cards = useShownCards();
+type Props = {
+  cards: readonly Card[];
+  /** The card ids of the tapped notification. These cards are listed first. */
+  announcedIds: readonly string[];
+};
+
+/** Memoized because the route re-renders on every focus change. */
+export const RemindersTab = memo(function RemindersTab({ cards, announcedIds }: Props): ReactNode {
   const today = useToday();
   const nextMorning = useNextMorning();
   const currency = useWalletStore((state) => state.preferences.primaryCurrency);
@@ -112,4 +116,4 @@ export function RemindersTab({ announcedIds }: { announcedIds: readonly string[]
       </ReminderList>
     </Screen>
   );
-}
+});
