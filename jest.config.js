@@ -28,6 +28,8 @@ const onPhone = (platform) => ({
 module.exports = {
   // The first screen test compiles every route.
   testTimeout: 180_000,
+  // The default leaves one core idle, which serializes the run on a two-core machine.
+  maxWorkers: '100%',
   projects: [
     inNode('unit', ['<rootDir>/{src,dev,supabase,test/simulation}/**/*.test.ts']),
     inNode('integration', ['<rootDir>/test/integration/**/*.test.ts']),

@@ -8,6 +8,8 @@ import { expo } from '../web/expo';
 import { serve } from '../web/serve';
 
 const WEB_BUILD = path.join(ROOT, '.cache/test-web');
+// Metro caps this at the core count. Its default on two cores is a single worker.
+const METRO_WORKER_ARGS = ['--max-workers', '4'];
 
 main(async () => {
   const args = process.argv.slice(2);
@@ -19,7 +21,9 @@ main(async () => {
     const env: Record<string, string> = { SPENDBY_TEST_SERVER: JSON.stringify(server) };
     if (mode === '--web') {
       await prepareChromium();
-      await expo(['export', '--platform', 'web', '--output-dir', WEB_BUILD], server, { sandbox: true });
+      await expo(['export', '--platform', 'web', '--output-dir', WEB_BUILD, ...METRO_WORKER_ARGS], server, {
+        sandbox: true,
+      });
       env.SPENDBY_TEST_APP = await serve(WEB_BUILD);
     }
     const [command = '', ...rest] = mode === '--db' ? ['supabase', 'test', 'db', ...stack] : args;
