@@ -1,14 +1,4 @@
-export type Queue = <T>(task: () => Promise<T>) => Promise<T>;
-
-/** Runs tasks one at a time, in the order given. A failure reaches only its own caller. */
-export function createQueue(): Queue {
-  let tail: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = tail.then(task);
-    tail = result.catch(() => undefined);
-    return result;
-  };
-}
+export { createQueue } from '../../supabase/functions/_shared/queue';
 
 export function chunk<T>(items: readonly T[], size: number): T[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>
