@@ -72,6 +72,18 @@ describe('a phone that is up to date', () => {
     expect(requestPaths).toEqual(['/rest/v1/vault_records', '/auth/v1/token', '/rest/v1/vault_records']);
   });
 
+  test('reports "signed-out" and changes nothing if the refreshed token is also rejected', async () => {
+    const previousSnapshot = wallet.snapshot;
+    const rejectToken = async () => Response.json({ message: 'JWT expired' }, { status: 401 });
+    network
+      .mockImplementationOnce(rejectToken)
+      .mockImplementationOnce(fetch)
+      .mockImplementationOnce(rejectToken);
+    await expect(sync()).rejects.toMatchObject({ trouble: 'signed-out' });
+    expect(wallet.snapshot).toBe(previousSnapshot);
+    expect(wallet.vault.unsent()).toEqual([]);
+  });
+
   test.each([
     ['no connection', 'unreachable', () => Promise.reject(new TypeError('Network request failed'))],
     ["a hotel's sign-in page", 'failed', async () => new Response('<html>Welcome</html>')],
